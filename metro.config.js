@@ -1,0 +1,9 @@
+const { getDefaultConfig } = require('expo/metro-config');
+const { withNativeWind } = require('nativewind/metro');
+
+const config = getDefaultConfig(__dirname);
+config.resolver.sourceExts.push('sql');
+config.resolver.assetExts.push('wasm');
+
+// NativeWind's default rem is 14 on phones; 16 keeps phones and browsers the same size.
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
