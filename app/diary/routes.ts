@@ -1,0 +1,8 @@
+import type { Routes } from '../navigation/types';
+
+export type DiaryParams = {
+  Diary: undefined;
+  DiaryEntry: { postId: string };
+};
+
+export const diaryRoutes: Routes<DiaryParams> = {};

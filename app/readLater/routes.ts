@@ -1,0 +1,7 @@
+import type { Routes } from '../navigation/types';
+
+export type ReadLaterParams = {
+  ReadLater: undefined;
+};
+
+export const readLaterRoutes: Routes<ReadLaterParams> = {};

@@ -1,0 +1,7 @@
+import type { Routes } from '../navigation/types';
+
+export type TimelineParams = {
+  Timeline: undefined;
+};
+
+export const timelineRoutes: Routes<TimelineParams> = {};

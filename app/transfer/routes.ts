@@ -1,0 +1,7 @@
+import type { Routes } from '../navigation/types';
+
+export type TransferParams = {
+  Transfer: { collection?: string } | undefined;
+};
+
+export const transferRoutes: Routes<TransferParams> = {};

@@ -1,0 +1,7 @@
+import type { Routes } from '../navigation/types';
+
+export type UsageParams = {
+  Usage: undefined;
+};
+
+export const usageRoutes: Routes<UsageParams> = {};

@@ -1,0 +1,105 @@
+CREATE TABLE `collection_items` (
+	`id` text PRIMARY KEY NOT NULL,
+	`collectionId` text NOT NULL,
+	`postId` text NOT NULL,
+	`matchedTerms` text NOT NULL,
+	`addedAt` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text
+);
+--> statement-breakpoint
+CREATE INDEX `items_by_collection` ON `collection_items` (`collectionId`,`deleted`,`addedAt`);--> statement-breakpoint
+CREATE INDEX `items_by_post` ON `collection_items` (`postId`);--> statement-breakpoint
+CREATE TABLE `collections` (
+	`id` text PRIMARY KEY NOT NULL,
+	`name` text NOT NULL,
+	`type` text NOT NULL,
+	`terms` text NOT NULL,
+	`excludedTerms` text NOT NULL,
+	`matchMode` text NOT NULL,
+	`searchNetwork` integer NOT NULL,
+	`state` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text
+);
+--> statement-breakpoint
+CREATE TABLE `annotations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`diaryEntryId` text NOT NULL,
+	`kind` text NOT NULL,
+	`imageSyncKey` text,
+	`createdAt` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text,
+	`body` text
+);
+--> statement-breakpoint
+CREATE INDEX `annotations_by_entry` ON `annotations` (`diaryEntryId`,`createdAt`);--> statement-breakpoint
+CREATE TABLE `entries` (
+	`id` text PRIMARY KEY NOT NULL,
+	`postId` text NOT NULL,
+	`archivedAt` integer NOT NULL,
+	`keptAt` integer,
+	`heldUntil` integer,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text,
+	`pictures` text NOT NULL,
+	`postSnapshot` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `entries_postId_unique` ON `entries` (`postId`);--> statement-breakpoint
+CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`);--> statement-breakpoint
+CREATE TABLE `images` (
+	`key` text PRIMARY KEY NOT NULL,
+	`sourceUrl` text,
+	`stored` integer DEFAULT false NOT NULL,
+	`uploaded` integer DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `post_holds` (
+	`holder` text NOT NULL,
+	`listedId` text NOT NULL,
+	PRIMARY KEY(`holder`, `listedId`)
+);
+--> statement-breakpoint
+CREATE INDEX `post_holds_by_post` ON `post_holds` (`listedId`);--> statement-breakpoint
+CREATE TABLE `posts` (
+	`listedId` text PRIMARY KEY NOT NULL,
+	`postId` text NOT NULL,
+	`authorId` text NOT NULL,
+	`conversationId` text NOT NULL,
+	`fetchedAt` integer NOT NULL,
+	`post` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `posts_by_post` ON `posts` (`postId`);--> statement-breakpoint
+CREATE INDEX `posts_by_author` ON `posts` (`authorId`);--> statement-breakpoint
+CREATE INDEX `posts_by_conversation` ON `posts` (`conversationId`);--> statement-breakpoint
+CREATE INDEX `posts_by_age` ON `posts` (`fetchedAt`);--> statement-breakpoint
+CREATE TABLE `reactions` (
+	`postId` text PRIMARY KEY NOT NULL,
+	`likedAt` integer,
+	`repostedAt` integer
+);
+--> statement-breakpoint
+CREATE TABLE `stored_values` (
+	`name` text PRIMARY KEY NOT NULL,
+	`json` text NOT NULL
+);

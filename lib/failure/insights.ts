@@ -1,0 +1,1 @@
+export type InsightsFailure = never;

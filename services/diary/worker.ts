@@ -1,0 +1,3 @@
+import type { AccountContext } from '../context';
+
+export function startPictureCopying(_context: AccountContext): void {}

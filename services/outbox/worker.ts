@@ -1,0 +1,3 @@
+import type { AccountContext } from '../context';
+
+export function startOutbox(_context: AccountContext): void {}

@@ -1,0 +1,3 @@
+import type { AccountContext } from '../context';
+
+export function startRefreshing(_context: AccountContext): void {}

@@ -1,0 +1,3 @@
+import type { AccountContext } from '../context';
+
+export function startSyncing(_context: AccountContext): void {}

@@ -1,0 +1,13 @@
+import type { AccountContext } from './context';
+import { startPictureCopying } from './diary/worker';
+import { startOutbox } from './outbox/worker';
+import { startRefreshing } from './refresh/worker';
+import { startSyncing } from './sync/worker';
+
+/** Starts the work that goes on while the app is open. It ends when the account closes. */
+export function startWorkers(context: AccountContext): void {
+  startRefreshing(context);
+  startOutbox(context);
+  startPictureCopying(context);
+  startSyncing(context);
+}
