@@ -1,4 +1,5 @@
-import { integer, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, text, type SQLiteColumn } from 'drizzle-orm/sqlite-core';
 
 /** The columns of every record that syncs. */
 export const syncedColumns = () => ({
@@ -13,3 +14,13 @@ export const syncedColumns = () => ({
   /** Fields written by a newer release, carried along untouched. */
   extra: text({ mode: 'json' }).$type<Record<string, unknown>>(),
 });
+
+/** They hold only the few rows that wait to be pushed or purged, so other writes skip them. */
+export const syncedIndexes = (name: string, table: { id: SQLiteColumn; seq: SQLiteColumn }) => [
+  index(`${name}_unsent`)
+    .on(table.id)
+    .where(sql`unsent = 1`),
+  index(`${name}_tombstones`)
+    .on(table.seq)
+    .where(sql`deleted = 1`),
+];
