@@ -47,7 +47,9 @@ CREATE TABLE `annotations` (
 	`body` text
 );
 --> statement-breakpoint
-CREATE INDEX `annotations_by_entry` ON `annotations` (`diaryEntryId`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `annotations_by_entry` ON `annotations` (`diaryEntryId`,`deleted`,`createdAt`);--> statement-breakpoint
+CREATE INDEX `annotations_by_image` ON `annotations` (`imageSyncKey`) WHERE "imageSyncKey" is not null;--> statement-breakpoint
+CREATE INDEX `annotations_unsent` ON `annotations` (`unsent`);--> statement-breakpoint
 CREATE TABLE `entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`postId` text NOT NULL,
@@ -65,12 +67,46 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `entries_postId_unique` ON `entries` (`postId`);--> statement-breakpoint
-CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`);--> statement-breakpoint
+CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`,`id`);--> statement-breakpoint
+CREATE INDEX `entries_kept` ON `entries` (`deleted`,`archivedAt`,`id`) WHERE "keptAt" is not null;--> statement-breakpoint
+CREATE INDEX `entries_unsent` ON `entries` (`unsent`);--> statement-breakpoint
 CREATE TABLE `images` (
 	`key` text PRIMARY KEY NOT NULL,
 	`sourceUrl` text,
+	`size` text DEFAULT 'full' NOT NULL,
 	`stored` integer DEFAULT false NOT NULL,
-	`uploaded` integer DEFAULT false NOT NULL
+	`uploaded` integer DEFAULT false NOT NULL,
+	`unused` integer DEFAULT false NOT NULL,
+	`failures` integer DEFAULT 0 NOT NULL,
+	`retryAt` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `images_by_work` ON `images` (`unused`,`stored`,`uploaded`,`retryAt`);--> statement-breakpoint
+CREATE TABLE `note_drafts` (
+	`entryId` text NOT NULL,
+	`annotationId` text NOT NULL,
+	`body` text NOT NULL,
+	PRIMARY KEY(`entryId`, `annotationId`)
+);
+--> statement-breakpoint
+CREATE TABLE `search_backlog` (
+	`entryId` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `search_documents` (
+	`id` integer PRIMARY KEY NOT NULL,
+	`entryId` text NOT NULL,
+	`archivedAt` integer NOT NULL,
+	`words` text NOT NULL
+);
+--> statement-breakpoint
+CREATE UNIQUE INDEX `search_documents_entryId_unique` ON `search_documents` (`entryId`);--> statement-breakpoint
+CREATE INDEX `search_documents_by_time` ON `search_documents` (`archivedAt`);--> statement-breakpoint
+CREATE TABLE `search_words` (
+	`word` text NOT NULL,
+	`archivedAt` integer NOT NULL,
+	`documentId` integer NOT NULL,
+	PRIMARY KEY(`word`, `archivedAt`, `documentId`)
 );
 --> statement-breakpoint
 CREATE TABLE `post_holds` (

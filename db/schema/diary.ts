@@ -1,13 +1,8 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { sql } from 'drizzle-orm';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { SnapshotPicture } from '@/lib/diary/snapshot';
 import type { Post } from '@/lib/post/types';
 import { syncedColumns } from './synced';
-
-/** A snapshot's own copy of a picture. The key is chosen at once; the bytes may arrive later. */
-export interface SnapshotPicture {
-  url: string;
-  key: string;
-  size: 'small' | 'full';
-}
 
 export const entries = sqliteTable(
   'entries',
@@ -24,7 +19,13 @@ export const entries = sqliteTable(
     pictures: text({ mode: 'json' }).$type<SnapshotPicture[]>().notNull(),
     postSnapshot: text({ mode: 'json' }).$type<Post>().notNull(),
   },
-  (table) => [index('entries_by_time').on(table.deleted, table.archivedAt)],
+  (table) => [
+    index('entries_by_time').on(table.deleted, table.archivedAt, table.id),
+    index('entries_kept')
+      .on(table.deleted, table.archivedAt, table.id)
+      .where(sql`"keptAt" is not null`),
+    index('entries_unsent').on(table.unsent),
+  ],
 );
 
 export const annotations = sqliteTable(
@@ -36,16 +37,57 @@ export const annotations = sqliteTable(
     imageSyncKey: text(),
     createdAt: integer().notNull(),
     ...syncedColumns(),
+    /** A note's text or a photo's caption. */
     body: text(),
   },
-  (table) => [index('annotations_by_entry').on(table.diaryEntryId, table.createdAt)],
+  (table) => [
+    index('annotations_by_entry').on(table.diaryEntryId, table.deleted, table.createdAt),
+    index('annotations_by_image')
+      .on(table.imageSyncKey)
+      .where(sql`"imageSyncKey" is not null`),
+    index('annotations_unsent').on(table.unsent),
+  ],
 );
 
-/** Every image that a record names, and where its bytes are. It never syncs. */
-export const images = sqliteTable('images', {
-  key: text().primaryKey(),
-  /** Where a snapshot's picture is copied from. Null for the user's own photo. */
-  sourceUrl: text(),
-  stored: integer({ mode: 'boolean' }).notNull().default(false),
-  uploaded: integer({ mode: 'boolean' }).notNull().default(false),
-});
+export type Entry = typeof entries.$inferSelect;
+export type Annotation = typeof annotations.$inferSelect;
+
+/**
+ * Every image that a record names, and where its bytes are. It never syncs. An image that is
+ * neither `stored` nor `uploaded` waits to be copied from its source; with one of the two, it waits
+ * for sync to upload or download it.
+ */
+export const images = sqliteTable(
+  'images',
+  {
+    key: text().primaryKey(),
+    /** Where a snapshot's picture is copied from. Null for the user's own photo. */
+    sourceUrl: text(),
+    size: text({ enum: ['small', 'full'] })
+      .notNull()
+      .default('full'),
+    /** The bytes are on this device. */
+    stored: integer({ mode: 'boolean' }).notNull().default(false),
+    /** The server has the bytes, or sent the record that names them. */
+    uploaded: integer({ mode: 'boolean' }).notNull().default(false),
+    /** No record names it any more. The row goes once the bytes have. */
+    unused: integer({ mode: 'boolean' }).notNull().default(false),
+    failures: integer().notNull().default(0),
+    retryAt: integer().notNull().default(0),
+  },
+  (table) => [
+    index('images_by_work').on(table.unused, table.stored, table.uploaded, table.retryAt),
+  ],
+);
+
+/** Text that was typed and not yet saved. It never syncs. */
+export const noteDrafts = sqliteTable(
+  'note_drafts',
+  {
+    entryId: text().notNull(),
+    /** The annotation being edited, or the empty string for a new note. */
+    annotationId: text().notNull(),
+    body: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.entryId, table.annotationId] })],
+);

@@ -1,0 +1,107 @@
+import { getTableColumns } from 'drizzle-orm';
+import { insertMany, isAmong } from '../bulk';
+import type { Transaction } from '../database';
+import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
+import { searchBacklog } from '../schema/diarySearch';
+import { trackImages } from './images';
+
+// Every change to an entry or an annotation comes through here, which keeps the image rows, the
+// search index and the screens in step. Each call is a few statements, however many rows it has.
+
+const changeable = <Row>(columns: Record<keyof Row, unknown>) =>
+  Object.keys(columns).filter((name) => name !== 'id') as (keyof Row & string)[];
+
+const ENTRY_COLUMNS = changeable<Entry>(getTableColumns(entries));
+const ANNOTATION_COLUMNS = changeable<Annotation>(getTableColumns(annotations));
+
+const idsOf = (rows: readonly { id: string }[]) => rows.map((row) => row.id);
+
+const pictureKeysOf = (rows: readonly Pick<Entry, 'pictures'>[]) =>
+  rows.flatMap((row) => row.pictures.map((picture) => picture.key));
+
+const photoKeysOf = (rows: readonly Pick<Annotation, 'imageSyncKey'>[]) =>
+  rows.flatMap((row) => row.imageSyncKey ?? []);
+
+async function touchEntries(tx: Transaction, entryIds: readonly string[]) {
+  await insertMany(
+    tx,
+    searchBacklog,
+    entryIds.map((entryId) => ({ entryId })),
+  );
+  tx.announce('entry', entryIds);
+  tx.announce('diary');
+}
+
+/** Inserts or replaces whole entries, tombstones included. The caller decides who wins. */
+export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
+  if (rows.length === 0) return;
+  const replaced = await tx
+    .select({ pictures: entries.pictures })
+    .from(entries)
+    .where(isAmong(entries.id, idsOf(rows)));
+  await insertMany(tx, entries, rows, ENTRY_COLUMNS);
+  await trackImages(
+    tx,
+    pictureKeysOf(replaced),
+    rows.flatMap(({ pictures, unsent }) =>
+      pictures.map(({ key, url, size }) => ({ key, sourceUrl: url, size, uploaded: !unsent })),
+    ),
+  );
+  await touchEntries(tx, idsOf(rows));
+  tx.announce(
+    'marks',
+    rows.map((row) => row.postId),
+  );
+  if (rows.some((row) => row.unsent)) tx.announce('unsent');
+}
+
+/** Inserts or replaces whole annotations. Their entries need not have arrived yet. */
+export async function putAnnotations(tx: Transaction, rows: readonly Annotation[]) {
+  if (rows.length === 0) return;
+  const replaced = await tx
+    .select({ imageSyncKey: annotations.imageSyncKey })
+    .from(annotations)
+    .where(isAmong(annotations.id, idsOf(rows)));
+  await insertMany(tx, annotations, rows, ANNOTATION_COLUMNS);
+  await trackImages(
+    tx,
+    photoKeysOf(replaced),
+    rows.flatMap(({ imageSyncKey: key, deleted, unsent }) =>
+      key && !deleted ? [{ key, sourceUrl: null, size: 'full', uploaded: !unsent }] : [],
+    ),
+  );
+  await touchEntries(
+    tx,
+    rows.map((row) => row.diaryEntryId),
+  );
+  if (rows.some((row) => row.unsent)) tx.announce('unsent');
+}
+
+/** Removes entries without a tombstone. Their annotations and memberships are left as they are. */
+export async function removeEntries(tx: Transaction, ids: readonly string[]) {
+  const removed = await tx
+    .delete(entries)
+    .where(isAmong(entries.id, ids))
+    .returning({ id: entries.id, postId: entries.postId, pictures: entries.pictures });
+  if (removed.length === 0) return;
+  await trackImages(tx, pictureKeysOf(removed), []);
+  await touchEntries(tx, idsOf(removed));
+  tx.announce(
+    'marks',
+    removed.map((row) => row.postId),
+  );
+}
+
+/** Removes annotations without a tombstone. */
+export async function removeAnnotations(tx: Transaction, ids: readonly string[]) {
+  const removed = await tx
+    .delete(annotations)
+    .where(isAmong(annotations.id, ids))
+    .returning({ diaryEntryId: annotations.diaryEntryId, imageSyncKey: annotations.imageSyncKey });
+  if (removed.length === 0) return;
+  await trackImages(tx, photoKeysOf(removed), []);
+  await touchEntries(
+    tx,
+    removed.map((row) => row.diaryEntryId),
+  );
+}
