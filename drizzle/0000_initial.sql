@@ -32,6 +32,23 @@ CREATE TABLE `collections` (
 	`extra` text
 );
 --> statement-breakpoint
+CREATE TABLE `drafts` (
+	`id` text PRIMARY KEY NOT NULL,
+	`conversationId` text,
+	`replyToId` text,
+	`status` text NOT NULL,
+	`queuedAt` integer,
+	`updatedAt` integer NOT NULL,
+	`failure` text,
+	`attempts` text DEFAULT '[]' NOT NULL,
+	`location` text,
+	`photos` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `drafts_by_time` ON `drafts` (`updatedAt`);--> statement-breakpoint
+CREATE INDEX `drafts_by_queue` ON `drafts` (`queuedAt`);--> statement-breakpoint
+CREATE INDEX `drafts_by_conversation` ON `drafts` (`conversationId`);--> statement-breakpoint
 CREATE TABLE `annotations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`diaryEntryId` text NOT NULL,
@@ -109,6 +126,35 @@ CREATE TABLE `search_words` (
 	PRIMARY KEY(`word`, `archivedAt`, `documentId`)
 );
 --> statement-breakpoint
+CREATE TABLE `conversations` (
+	`id` text PRIMARY KEY NOT NULL,
+	`participantIds` text NOT NULL,
+	`lastMessageId` text,
+	`lastMessageAt` integer,
+	`readUpTo` integer DEFAULT 0 NOT NULL,
+	`unreadCount` integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `conversations_by_time` ON `conversations` (`lastMessageAt`);--> statement-breakpoint
+CREATE INDEX `conversations_by_unread` ON `conversations` (`unreadCount`);--> statement-breakpoint
+CREATE TABLE `correspondents` (
+	`id` text PRIMARY KEY NOT NULL,
+	`handle` text NOT NULL,
+	`name` text NOT NULL,
+	`avatarUrl` text
+);
+--> statement-breakpoint
+CREATE TABLE `messages` (
+	`id` text PRIMARY KEY NOT NULL,
+	`conversationId` text NOT NULL,
+	`senderId` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	`entities` text NOT NULL,
+	`media` text NOT NULL,
+	`text` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `messages_by_conversation` ON `messages` (`conversationId`,`createdAt`,`id`);--> statement-breakpoint
 CREATE TABLE `post_holds` (
 	`holder` text NOT NULL,
 	`listedId` text NOT NULL,
@@ -132,7 +178,9 @@ CREATE INDEX `posts_by_age` ON `posts` (`fetchedAt`);--> statement-breakpoint
 CREATE TABLE `reactions` (
 	`postId` text PRIMARY KEY NOT NULL,
 	`likedAt` integer,
-	`repostedAt` integer
+	`repostedAt` integer,
+	`deletedAt` integer,
+	`undone` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `stored_values` (

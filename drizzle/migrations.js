@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 0df6d3cd1bcc
+  // schema c2716566b1ba

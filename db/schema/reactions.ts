@@ -1,4 +1,5 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Reactions } from '@/lib/reactions';
 
 /** The user's likes and reposts. The network does not report them, so the device remembers. */
 export const reactions = sqliteTable('reactions', {
@@ -6,4 +7,6 @@ export const reactions = sqliteTable('reactions', {
   postId: text().primaryKey(),
   likedAt: integer(),
   repostedAt: integer(),
+  deletedAt: integer(),
+  undone: text({ mode: 'json' }).$type<Reactions['undone']>().notNull().default([]),
 });

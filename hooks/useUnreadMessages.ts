@@ -1,0 +1,7 @@
+import { useUnreadMessageCountQuery } from '@/store/unreadMessages';
+
+export function useUnreadMessages(): number {
+  return useUnreadMessageCountQuery(undefined, {
+    selectFromResult: ({ data }) => ({ count: data ?? 0 }),
+  }).count;
+}
