@@ -66,7 +66,8 @@ CREATE TABLE `annotations` (
 --> statement-breakpoint
 CREATE INDEX `annotations_by_entry` ON `annotations` (`diaryEntryId`,`deleted`,`createdAt`);--> statement-breakpoint
 CREATE INDEX `annotations_by_image` ON `annotations` (`imageSyncKey`) WHERE "imageSyncKey" is not null;--> statement-breakpoint
-CREATE INDEX `annotations_unsent` ON `annotations` (`unsent`);--> statement-breakpoint
+CREATE INDEX `annotations_unsent` ON `annotations` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `annotations_tombstones` ON `annotations` (`seq`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `entries` (
 	`id` text PRIMARY KEY NOT NULL,
 	`postId` text NOT NULL,
@@ -86,7 +87,8 @@ CREATE TABLE `entries` (
 CREATE UNIQUE INDEX `entries_postId_unique` ON `entries` (`postId`);--> statement-breakpoint
 CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`,`id`);--> statement-breakpoint
 CREATE INDEX `entries_kept` ON `entries` (`deleted`,`archivedAt`,`id`) WHERE "keptAt" is not null;--> statement-breakpoint
-CREATE INDEX `entries_unsent` ON `entries` (`unsent`);--> statement-breakpoint
+CREATE INDEX `entries_unsent` ON `entries` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `entries_tombstones` ON `entries` (`seq`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `images` (
 	`key` text PRIMARY KEY NOT NULL,
 	`sourceUrl` text,

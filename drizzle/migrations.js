@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema c2716566b1ba
+  // schema 1ed025e89d40

@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import type { SnapshotPicture } from '@/lib/diary/snapshot';
 import type { Post } from '@/lib/post/types';
-import { syncedColumns } from './synced';
+import { syncedColumns, syncedIndexes } from './synced';
 
 export const entries = sqliteTable(
   'entries',
@@ -24,7 +24,7 @@ export const entries = sqliteTable(
     index('entries_kept')
       .on(table.deleted, table.archivedAt, table.id)
       .where(sql`"keptAt" is not null`),
-    index('entries_unsent').on(table.unsent),
+    ...syncedIndexes('entries', table),
   ],
 );
 
@@ -45,7 +45,7 @@ export const annotations = sqliteTable(
     index('annotations_by_image')
       .on(table.imageSyncKey)
       .where(sql`"imageSyncKey" is not null`),
-    index('annotations_unsent').on(table.unsent),
+    ...syncedIndexes('annotations', table),
   ],
 );
 
