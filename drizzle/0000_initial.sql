@@ -1,3 +1,8 @@
+CREATE TABLE `collection_counts` (
+	`collectionId` text PRIMARY KEY NOT NULL,
+	`posts` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `collection_items` (
 	`id` text PRIMARY KEY NOT NULL,
 	`collectionId` text NOT NULL,
@@ -12,8 +17,21 @@ CREATE TABLE `collection_items` (
 	`extra` text
 );
 --> statement-breakpoint
-CREATE INDEX `items_by_collection` ON `collection_items` (`collectionId`,`deleted`,`addedAt`);--> statement-breakpoint
+CREATE INDEX `items_by_collection` ON `collection_items` (`collectionId`,`deleted`,`addedAt`,`postId`);--> statement-breakpoint
 CREATE INDEX `items_by_post` ON `collection_items` (`postId`);--> statement-breakpoint
+CREATE INDEX `collection_items_unsent` ON `collection_items` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `collection_items_tombstones` ON `collection_items` (`seq`) WHERE deleted = 1;--> statement-breakpoint
+CREATE TABLE `collection_runs` (
+	`collectionId` text PRIMARY KEY NOT NULL,
+	`ruleKey` text NOT NULL,
+	`arrival` integer NOT NULL,
+	`lastRunAt` integer,
+	`sinceId` text,
+	`searchedAt` integer,
+	`gaps` text NOT NULL,
+	`failure` text
+);
+--> statement-breakpoint
 CREATE TABLE `collections` (
 	`id` text PRIMARY KEY NOT NULL,
 	`name` text NOT NULL,
@@ -32,6 +50,8 @@ CREATE TABLE `collections` (
 	`extra` text
 );
 --> statement-breakpoint
+CREATE INDEX `collections_unsent` ON `collections` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `collections_tombstones` ON `collections` (`seq`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `drafts` (
 	`id` text PRIMARY KEY NOT NULL,
 	`conversationId` text,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 1ed025e89d40
+  // schema f842c424a9d7

@@ -1,18 +1,24 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { syncedColumns } from './synced';
+import type { Gap } from '@/lib/collections/types';
+import type { Failure } from '@/lib/failure';
+import { syncedColumns, syncedIndexes } from './synced';
 
-export const collections = sqliteTable('collections', {
-  id: text().primaryKey(),
-  name: text().notNull(),
-  type: text({ enum: ['manual', 'smart'] }).notNull(),
-  terms: text({ mode: 'json' }).$type<string[]>().notNull(),
-  excludedTerms: text({ mode: 'json' }).$type<string[]>().notNull(),
-  matchMode: text({ enum: ['any', 'all'] }).notNull(),
-  searchNetwork: integer({ mode: 'boolean' }).notNull(),
-  state: text({ enum: ['active', 'paused'] }).notNull(),
-  createdAt: integer().notNull(),
-  ...syncedColumns(),
-});
+export const collections = sqliteTable(
+  'collections',
+  {
+    id: text().primaryKey(),
+    name: text().notNull(),
+    type: text({ enum: ['manual', 'smart'] }).notNull(),
+    terms: text({ mode: 'json' }).$type<string[]>().notNull(),
+    excludedTerms: text({ mode: 'json' }).$type<string[]>().notNull(),
+    matchMode: text({ enum: ['any', 'all'] }).notNull(),
+    searchNetwork: integer({ mode: 'boolean' }).notNull(),
+    state: text({ enum: ['active', 'paused'] }).notNull(),
+    createdAt: integer().notNull(),
+    ...syncedColumns(),
+  },
+  (table) => syncedIndexes('collections', table),
+);
 
 export const collectionItems = sqliteTable(
   'collection_items',
@@ -21,12 +27,40 @@ export const collectionItems = sqliteTable(
     collectionId: text().notNull(),
     /** The post's `firstId`. */
     postId: text().notNull(),
+    /** Empty for a post that was added by hand. */
     matchedTerms: text({ mode: 'json' }).$type<string[]>().notNull(),
     addedAt: integer().notNull(),
     ...syncedColumns(),
   },
   (table) => [
-    index('items_by_collection').on(table.collectionId, table.deleted, table.addedAt),
+    index('items_by_collection').on(table.collectionId, table.deleted, table.addedAt, table.postId),
     index('items_by_post').on(table.postId),
+    ...syncedIndexes('collection_items', table),
   ],
 );
+
+/** How far this device has run each smart collection. It never syncs. */
+export const collectionRuns = sqliteTable('collection_runs', {
+  collectionId: text().primaryKey(),
+  /** The rule that the cursors belong to. They start again when it changes, here or by sync. */
+  ruleKey: text().notNull(),
+  /** The last timeline arrival that was matched. */
+  arrival: integer().notNull(),
+  lastRunAt: integer(),
+  sinceId: text(),
+  /** When the network was last searched to the end. */
+  searchedAt: integer(),
+  gaps: text({ mode: 'json' }).$type<Gap[]>().notNull(),
+  /** Why the last network search did not happen. */
+  failure: text({ mode: 'json' }).$type<Failure>(),
+});
+
+/** The number of live items that have a live entry, kept up by every write so that no list counts. */
+export const collectionCounts = sqliteTable('collection_counts', {
+  collectionId: text().primaryKey(),
+  posts: integer().notNull(),
+});
+
+export type Collection = typeof collections.$inferSelect;
+export type CollectionItem = typeof collectionItems.$inferSelect;
+export type CollectionRun = typeof collectionRuns.$inferSelect;

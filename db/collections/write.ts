@@ -1,0 +1,95 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { entryIdOf, userStamp, type Writer } from '@/lib/records';
+import { insertMany, isAmong } from '../bulk';
+import type { Transaction } from '../database';
+import {
+  collectionItems,
+  collectionRuns,
+  collections,
+  type Collection,
+  type CollectionItem,
+  type CollectionRun,
+} from '../schema/collections';
+import { keepingCounts } from './counts';
+
+const distinct = (values: string[]) => [...new Set(values)];
+
+function replaceRows<Table extends SQLiteTable>(
+  tx: Transaction,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+) {
+  const columns = Object.values(getTableColumns(table)).filter((column) => !column.primary);
+  return insertMany(
+    tx,
+    table,
+    rows,
+    columns.map((column) => column.name),
+  );
+}
+
+function announceItems(tx: Transaction, rows: readonly CollectionItem[]) {
+  tx.announce('collection', distinct(rows.map((row) => row.collectionId)));
+  tx.announce('entry', distinct(rows.map((row) => entryIdOf(row.postId))));
+  tx.announce('diary');
+}
+
+export async function putCollections(tx: Transaction, rows: readonly Collection[]) {
+  await replaceRows(tx, collections, rows);
+  tx.announce(
+    'collection',
+    rows.map((row) => row.id),
+  );
+  if (rows.some((row) => row.unsent)) tx.announce('unsent');
+}
+
+export async function putItems(tx: Transaction, rows: readonly CollectionItem[]) {
+  if (rows.length === 0) return;
+  const postIds = distinct(rows.map((row) => row.postId));
+  await keepingCounts(tx, postIds, () => replaceRows(tx, collectionItems, rows));
+  announceItems(tx, rows);
+  if (rows.some((row) => row.unsent)) tx.announce('unsent');
+}
+
+export async function putRuns(tx: Transaction, rows: readonly CollectionRun[]) {
+  await replaceRows(tx, collectionRuns, rows);
+  tx.announce(
+    'collection',
+    rows.map((row) => row.collectionId),
+  );
+}
+
+/** Takes posts out of every collection. The tombstones keep automatic runs from adding them again. */
+export async function takeOutOfCollections(
+  tx: Transaction,
+  writer: Writer,
+  postIds: readonly string[],
+) {
+  const rows = await tx
+    .select()
+    .from(collectionItems)
+    .where(isAmong(collectionItems.postId, postIds));
+  const live = rows.filter((row) => !row.deleted);
+  await putItems(
+    tx,
+    live.map((row) => ({ ...row, ...userStamp(writer, row), deleted: true })),
+  );
+}
+
+/** Removes collections outright, leaving no tombstone. */
+export async function removeCollections(tx: Transaction, ids: readonly string[]) {
+  await tx.delete(collections).where(isAmong(collections.id, ids));
+  await tx.delete(collectionRuns).where(isAmong(collectionRuns.collectionId, ids));
+  tx.announce('collection', ids);
+}
+
+/** Removes items outright, leaving no tombstone. */
+export async function removeItems(tx: Transaction, ids: readonly string[]) {
+  const named = isAmong(collectionItems.id, ids);
+  const rows = await tx.select().from(collectionItems).where(named);
+  if (rows.length === 0) return;
+  const postIds = distinct(rows.map((row) => row.postId));
+  await keepingCounts(tx, postIds, () => tx.delete(collectionItems).where(named));
+  announceItems(tx, rows);
+}
