@@ -205,6 +205,21 @@ CREATE TABLE `reactions` (
 	`undone` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `billed_objects` (
+	`day` integer NOT NULL,
+	`item` text NOT NULL,
+	`objectId` text NOT NULL,
+	PRIMARY KEY(`day`, `item`, `objectId`)
+);
+--> statement-breakpoint
+CREATE TABLE `charges` (
+	`day` integer NOT NULL,
+	`item` text NOT NULL,
+	`automatic` integer NOT NULL,
+	`count` integer NOT NULL,
+	PRIMARY KEY(`day`, `item`, `automatic`)
+);
+--> statement-breakpoint
 CREATE TABLE `stored_values` (
 	`name` text PRIMARY KEY NOT NULL,
 	`json` text NOT NULL

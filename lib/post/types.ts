@@ -46,7 +46,7 @@ export interface Post {
   conversationId: string;
   inReplyToId: string | null;
   quotedId: string | null;
-  /** Null beside a `quotedId` when the quoted post is deleted or protected. */
+  /** Null beside a `quotedId` when the quoted post is gone, or lay too deep for the reply to carry. */
   quoted: Post | null;
   repost: { id: string; by: Author; createdAt: number } | null;
   likeCount: number;
@@ -54,5 +54,22 @@ export interface Post {
   replyCount: number;
   placeName: string | null;
   sensitive: boolean;
+  fetchedAt: number;
+}
+
+export interface Profile extends Author {
+  bio: string;
+  bioEntities: Entity[];
+  bannerUrl: string | null;
+  location: string | null;
+  website: string | null;
+  joinedAt: number | null;
+  followerCount: number;
+  followingCount: number;
+  postCount: number;
+  isProtected: boolean;
+  verified: boolean;
+  /** Null when the network does not say. */
+  acceptsMessages: boolean | null;
   fetchedAt: number;
 }

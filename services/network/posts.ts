@@ -1,0 +1,71 @@
+import { chunk } from '@/lib/chunk';
+import { FailureError } from '@/lib/failure';
+import { parsePosts, type ParsedPosts } from '@/lib/post/parse';
+import type { Post } from '@/lib/post/types';
+import type { AccountContext } from '../context';
+import { fetchPage, POST_FIELDS, type PageOptions } from './pages';
+import { readAbsence } from './problems';
+import { request, type CallOptions } from './request';
+import { requireScope } from './scopes';
+
+const MOST_IDS = 100;
+
+export interface LookedUpPosts extends ParsedPosts {
+  /** Why each post that the network withheld is missing, by id. */
+  missing: Record<string, 'postDeleted' | 'postProtected'>;
+}
+
+/** Throws `postDeleted` or `postProtected`. */
+export async function fetchPost(
+  context: AccountContext,
+  id: string,
+  options?: CallOptions,
+): Promise<{ post: Post; related: Post[] }> {
+  const path = `/2/tweets/${encodeURIComponent(id)}`;
+  const reply = await request(
+    context,
+    { endpoint: 'post', path, query: POST_FIELDS, subject: 'post', reads: 'postRead' },
+    options,
+  );
+  const { posts, related } = parsePosts(reply, context.now());
+  if (!posts[0]) throw new FailureError({ kind: 'unreadableReply' });
+  return { post: posts[0], related };
+}
+
+export async function fetchPosts(
+  context: AccountContext,
+  ids: readonly string[],
+  options?: CallOptions,
+): Promise<LookedUpPosts> {
+  const found: LookedUpPosts = { posts: [], related: [], missing: {} };
+  for (const batch of chunk([...new Set(ids)], MOST_IDS)) {
+    const query = { ids: batch.join(), ...POST_FIELDS };
+    const reply = await request(
+      context,
+      { endpoint: 'posts', path: '/2/tweets', query, reads: 'postRead' },
+      options,
+    );
+    const { posts, related } = parsePosts(reply, context.now());
+    found.posts.push(...posts);
+    found.related.push(...related);
+    for (const problem of reply.errors) {
+      const id = problem.resource_id ?? '';
+      const hidden = readAbsence(problem, 'post') === 'postProtected';
+      if (batch.includes(id)) found.missing[id] = hidden ? 'postProtected' : 'postDeleted';
+    }
+  }
+  return found;
+}
+
+export function fetchQuotes(context: AccountContext, id: string, options?: PageOptions) {
+  const path = `/2/tweets/${encodeURIComponent(id)}/quote_tweets`;
+  // Each repost of a quote would be billed as another quote.
+  const query = { exclude: 'retweets' };
+  return fetchPage(context, { endpoint: 'quotes', path, query, smallestPage: 10 }, options);
+}
+
+export async function fetchBookmarks(context: AccountContext, options?: PageOptions) {
+  requireScope(context, 'bookmark.read');
+  const path = `/2/users/${context.user.id}/bookmarks`;
+  return fetchPage(context, { endpoint: 'bookmarks', path, smallestPage: 1 }, options);
+}

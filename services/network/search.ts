@@ -1,0 +1,57 @@
+import { timeOfId } from '@/lib/post/ids';
+import { readEach, wirePost } from '@/lib/post/wire';
+import type { AccountContext } from '../context';
+import { fetchPage, type RangeOptions } from './pages';
+import { request, type CallOptions } from './request';
+
+export const LONGEST_QUERY = 512;
+
+/** Search reaches back seven days. The margin allows for a slow call and a clock that is off. */
+export const SEARCH_REACH_MS = (7 * 24 * 60 - 10) * 60_000;
+
+const SEARCH = { endpoint: 'search', path: '/2/tweets/search/recent' };
+const SMALLEST_PAGE = 10;
+
+/** `query` is in the network's syntax. A start beyond the search's reach is left out, not refused. */
+export function searchRecent(context: AccountContext, query: string, options: RangeOptions = {}) {
+  const horizon = context.now() - SEARCH_REACH_MS;
+  const { sinceId, startTime } = options;
+  return fetchPage(
+    context,
+    { ...SEARCH, query: { query }, smallestPage: SMALLEST_PAGE },
+    {
+      ...options,
+      sinceId: sinceId && timeOfId(sinceId) > horizon ? sinceId : null,
+      startTime: startTime && startTime > horizon ? startTime : null,
+    },
+  );
+}
+
+export interface Place {
+  id: string;
+  name: string;
+}
+
+/**
+ * The network has no place search, so this reads the places of recent posts nearby, most used
+ * first. Coordinates leave the device rounded to about a kilometre.
+ */
+export async function fetchNearbyPlaces(
+  context: AccountContext,
+  { lat, lon }: { lat: number; lon: number },
+  options?: CallOptions,
+): Promise<Place[]> {
+  const query = {
+    query: `point_radius:[${lon.toFixed(2)} ${lat.toFixed(2)} 5km]`,
+    max_results: SMALLEST_PAGE,
+    'tweet.fields': 'geo',
+    expansions: 'geo.place_id',
+    'place.fields': 'full_name',
+  };
+  const reply = await request(context, { ...SEARCH, query, reads: 'postRead' }, options);
+  const posts = readEach(wirePost, reply.data);
+  const uses = ({ id }: Place) => posts.filter((post) => post.geo?.place_id === id).length;
+  return (reply.includes?.places ?? [])
+    .map((place) => ({ id: place.id, name: place.full_name }))
+    .sort((a, b) => uses(b) - uses(a));
+}
