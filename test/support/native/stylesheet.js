@@ -1,0 +1,1 @@
+// Stands in for global.css. Under Jest, `className` stays a prop.
