@@ -23,7 +23,7 @@ export function fromService<Result, Arg = void>(
     arg: Arg,
     { extra }: BaseQueryApi,
   ): Promise<{ data: Result } | { error: Failure }> => {
-    const state = (extra as Accounts).state.get();
+    const state = (extra as () => Accounts)().state.get();
     if (!('context' in state)) return { error: { kind: 'signedOut' } };
     try {
       // RTK Query takes `undefined` for a missing result.

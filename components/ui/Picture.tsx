@@ -1,0 +1,27 @@
+import { Image } from 'expo-image';
+import { cssInterop } from 'nativewind';
+
+cssInterop(Image, { className: 'style' });
+
+export interface PictureProps {
+  /** Null shows the empty ground. */
+  uri: string | null;
+  /** Left out for decoration. */
+  alt?: string;
+  className: string;
+  fit?: 'cover' | 'contain';
+}
+
+export function Picture({ uri, alt, className, fit = 'cover' }: PictureProps) {
+  return (
+    <Image
+      source={uri}
+      recyclingKey={uri}
+      accessible={Boolean(alt)}
+      accessibilityLabel={alt}
+      contentFit={fit}
+      cachePolicy="memory-disk"
+      className={className}
+    />
+  );
+}

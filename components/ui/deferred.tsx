@@ -1,0 +1,25 @@
+import { useEffect, type ComponentType } from 'react';
+import { useObservable } from '@/hooks/useObservable';
+import { createObservable } from '@/lib/observable';
+import { ErrorState } from './Loaded';
+
+/**
+ * A component whose code loads on first use, or ahead of it with `preload`. `React.lazy` would hold
+ * its fallback for 300 ms however fast the code came, and would never retry a failed download.
+ */
+export function deferred<Props extends object>(
+  load: () => Promise<{ default: ComponentType<Props> }>,
+) {
+  const code = createObservable<{ default: ComponentType<Props> } | 'failed' | null>(null);
+  const preload = () => load().then(code.set, () => code.set('failed'));
+
+  function Deferred(props: Props) {
+    const loaded = useObservable(code);
+    useEffect(() => void preload(), []);
+    if (loaded === 'failed')
+      return <ErrorState error={{ kind: 'unreachable' }} onRetry={preload} />;
+    return loaded && <loaded.default {...props} />;
+  }
+
+  return Object.assign(Deferred, { preload });
+}

@@ -1,0 +1,58 @@
+:focus-visible {
+  outline: 2px solid var(--accent-ink);
+  outline-offset: -2px;
+}
+
+/* A field shows its focus by its caret and its frame. */
+input:focus-visible,
+textarea:focus-visible {
+  outline: none;
+}
+
+* {
+  scrollbar-width: thin;
+  scrollbar-color: var(--rule) transparent;
+}
+
+.glide {
+  position: absolute;
+  display: flex;
+  height: 100%;
+}
+
+.swipe {
+  position: relative;
+  touch-action: pan-y pinch-zoom;
+  user-select: none;
+}
+
+@keyframes appear {
+  from {
+    opacity: 0;
+  }
+}
+
+@keyframes appear-rising {
+  from {
+    opacity: 0;
+    translate: 0 25px;
+  }
+}
+
+@media (prefers-reduced-motion: no-preference) {
+  .appear {
+    animation: appear 180ms ease-out;
+  }
+
+  .appear-rising {
+    animation: appear-rising 180ms ease-out;
+  }
+
+  .glide {
+    transition: inset-inline-start 260ms cubic-bezier(0.3, 1.25, 0.5, 1);
+  }
+
+  .swipe {
+    transition: translate 220ms ease-out;
+  }
+}

@@ -1,0 +1,24 @@
+import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+const WIDE_FROM = 768;
+const TAB_BAR = { height: 64, inset: 20 };
+
+/** Tabs live in the list pane. All else opens in the detail pane: over it, or beside it if wide. */
+export const Pane = createContext<'list' | 'detail'>('detail');
+
+export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+export function useTabBarFrame() {
+  const { bottom } = useSafeAreaInsets();
+  return { height: TAB_BAR.height, bottom: Math.max(bottom, TAB_BAR.inset) };
+}
+
+/** The height at the foot of this screen that the tab bar or the home bar covers. */
+export function useBottomInset(): number {
+  const bar = useTabBarFrame();
+  const { bottom } = useSafeAreaInsets();
+  const wide = useWide();
+  return use(Pane) === 'list' && !wide ? bar.bottom + bar.height : bottom;
+}

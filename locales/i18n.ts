@@ -1,0 +1,43 @@
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { en } from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: { translation: typeof en };
+  }
+}
+
+export const i18n = createInstance().use(initReactI18next);
+
+void i18n.init({
+  lng: 'en',
+  resources: { en: { translation: en } },
+  initAsync: false,
+  // React escapes text itself.
+  interpolation: { escapeValue: false },
+});
+
+// Numbers and dates follow the device's locale, whatever language the strings are in.
+
+const DATE_FORMATS = {
+  clock: { hour: '2-digit', minute: '2-digit' },
+  day: { day: 'numeric', month: 'short' },
+  date: { day: 'numeric', month: 'short', year: 'numeric' },
+  month: { month: 'long', year: 'numeric' },
+  moment: { day: 'numeric', month: 'short', year: 'numeric', hour: 'numeric', minute: '2-digit' },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateFormat = keyof typeof DATE_FORMATS;
+
+for (const [name, options] of Object.entries(DATE_FORMATS)) {
+  let format: Intl.DateTimeFormat | undefined;
+  i18n.services.formatter?.add(name, (time: number) =>
+    (format ??= new Intl.DateTimeFormat(undefined, options)).format(time),
+  );
+}
+
+let numbers: Intl.NumberFormat | undefined;
+i18n.services.formatter?.add('number', (value: number) =>
+  (numbers ??= new Intl.NumberFormat()).format(value),
+);
