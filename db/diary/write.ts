@@ -1,5 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import { insertMany, isAmong } from '../bulk';
+import { keepingCounts } from '../collections/counts';
 import type { Transaction } from '../database';
 import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
 import { searchBacklog } from '../schema/diarySearch';
@@ -39,7 +40,8 @@ export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
     .select({ pictures: entries.pictures })
     .from(entries)
     .where(isAmong(entries.id, idsOf(rows)));
-  await insertMany(tx, entries, rows, ENTRY_COLUMNS);
+  const postIds = rows.map((row) => row.postId);
+  await keepingCounts(tx, postIds, () => insertMany(tx, entries, rows, ENTRY_COLUMNS));
   await trackImages(
     tx,
     pictureKeysOf(replaced),
@@ -48,10 +50,7 @@ export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
     ),
   );
   await touchEntries(tx, idsOf(rows));
-  tx.announce(
-    'marks',
-    rows.map((row) => row.postId),
-  );
+  tx.announce('marks', postIds);
   if (rows.some((row) => row.unsent)) tx.announce('unsent');
 }
 
@@ -79,17 +78,17 @@ export async function putAnnotations(tx: Transaction, rows: readonly Annotation[
 
 /** Removes entries without a tombstone. Their annotations and memberships are left as they are. */
 export async function removeEntries(tx: Transaction, ids: readonly string[]) {
+  const named = isAmong(entries.id, ids);
   const removed = await tx
-    .delete(entries)
-    .where(isAmong(entries.id, ids))
-    .returning({ id: entries.id, postId: entries.postId, pictures: entries.pictures });
+    .select({ id: entries.id, postId: entries.postId, pictures: entries.pictures })
+    .from(entries)
+    .where(named);
   if (removed.length === 0) return;
+  const postIds = removed.map((row) => row.postId);
+  await keepingCounts(tx, postIds, () => tx.delete(entries).where(named));
   await trackImages(tx, pictureKeysOf(removed), []);
   await touchEntries(tx, idsOf(removed));
-  tx.announce(
-    'marks',
-    removed.map((row) => row.postId),
-  );
+  tx.announce('marks', postIds);
 }
 
 /** Removes annotations without a tombstone. */
