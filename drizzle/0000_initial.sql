@@ -21,15 +21,22 @@ CREATE INDEX `items_by_collection` ON `collection_items` (`collectionId`,`delete
 CREATE INDEX `items_by_post` ON `collection_items` (`postId`);--> statement-breakpoint
 CREATE INDEX `collection_items_unsent` ON `collection_items` (`id`) WHERE unsent = 1;--> statement-breakpoint
 CREATE INDEX `collection_items_tombstones` ON `collection_items` (`seq`) WHERE deleted = 1;--> statement-breakpoint
+CREATE TABLE `collection_offers` (
+	`collectionId` text NOT NULL,
+	`postId` text NOT NULL,
+	`versionId` text NOT NULL,
+	PRIMARY KEY(`collectionId`, `postId`)
+);
+--> statement-breakpoint
 CREATE TABLE `collection_runs` (
 	`collectionId` text PRIMARY KEY NOT NULL,
 	`ruleKey` text NOT NULL,
 	`arrival` integer NOT NULL,
 	`lastRunAt` integer,
-	`sinceId` text,
-	`searchedAt` integer,
+	`searches` text NOT NULL,
 	`gaps` text NOT NULL,
-	`failure` text
+	`failure` text,
+	`unannounced` integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE `collections` (

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 172607f0b1f7
+  // schema ebf55223e587

@@ -5,6 +5,7 @@ import { insertMany, isAmong } from '../bulk';
 import type { Transaction } from '../database';
 import {
   collectionItems,
+  collectionOffers,
   collectionRuns,
   collections,
   type Collection,
@@ -37,6 +38,10 @@ function announceItems(tx: Transaction, rows: readonly CollectionItem[]) {
 
 export async function putCollections(tx: Transaction, rows: readonly Collection[]) {
   await replaceRows(tx, collections, rows);
+  await forgetRuns(
+    tx,
+    rows.flatMap((row) => (row.deleted ? row.id : [])),
+  );
   tx.announce(
     'collection',
     rows.map((row) => row.id),
@@ -77,10 +82,17 @@ export async function takeOutOfCollections(
   );
 }
 
+/** Drops all that this device alone knows of collections that are gone. */
+async function forgetRuns(tx: Transaction, ids: readonly string[]) {
+  if (ids.length === 0) return;
+  await tx.delete(collectionRuns).where(isAmong(collectionRuns.collectionId, ids));
+  await tx.delete(collectionOffers).where(isAmong(collectionOffers.collectionId, ids));
+}
+
 /** Removes collections outright, leaving no tombstone. */
 export async function removeCollections(tx: Transaction, ids: readonly string[]) {
   await tx.delete(collections).where(isAmong(collections.id, ids));
-  await tx.delete(collectionRuns).where(isAmong(collectionRuns.collectionId, ids));
+  await forgetRuns(tx, ids);
   tx.announce('collection', ids);
 }
 

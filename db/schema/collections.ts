@@ -1,5 +1,5 @@
-import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { Gap } from '@/lib/collections/types';
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Gap, SearchCursor } from '@/lib/collections/types';
 import type { Failure } from '@/lib/failure';
 import { syncedColumns, syncedIndexes } from './synced';
 
@@ -47,13 +47,27 @@ export const collectionRuns = sqliteTable('collection_runs', {
   /** The last timeline arrival that was matched. */
   arrival: integer().notNull(),
   lastRunAt: integer(),
-  sinceId: text(),
-  /** When the network was last searched to the end. */
-  searchedAt: integer(),
+  /** By query: a long rule takes several, and each is read at its own moment. */
+  searches: text({ mode: 'json' }).$type<Record<string, SearchCursor>>().notNull(),
   gaps: text({ mode: 'json' }).$type<Gap[]>().notNull(),
   /** Why the last network search did not happen. */
   failure: text({ mode: 'json' }).$type<Failure>(),
+  /** Posts gathered in the background that no notification has counted yet. */
+  unannounced: integer().notNull(),
 });
+
+/** Matches that a save passed over, as too old or deleted earlier. They wait for the user's word. */
+export const collectionOffers = sqliteTable(
+  'collection_offers',
+  {
+    collectionId: text().notNull(),
+    /** The post's `firstId`. */
+    postId: text().notNull(),
+    /** The id that the post is cached under. */
+    versionId: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.collectionId, table.postId] })],
+);
 
 /** The number of live items that have a live entry, kept up by every write so that no list counts. */
 export const collectionCounts = sqliteTable('collection_counts', {

@@ -15,3 +15,9 @@ export interface Gap {
   from: number;
   to: number;
 }
+
+/** How far one network query has been read. */
+export interface SearchCursor {
+  sinceId: string | null;
+  searchedAt: number;
+}

@@ -1,0 +1,73 @@
+import { and, eq, max, sql } from 'drizzle-orm';
+import { isAmong } from '../bulk';
+import type { Reader } from '../database';
+import {
+  collectionCounts,
+  collectionItems,
+  collectionOffers,
+  collectionRuns,
+  collections,
+} from '../schema/collections';
+
+async function summarise(reader: Reader, id?: string) {
+  const lastAdded = reader
+    .select({ at: max(collectionItems.addedAt) })
+    .from(collectionItems)
+    .where(
+      and(eq(collectionItems.collectionId, collections.id), eq(collectionItems.deleted, false)),
+    );
+  const rows = await reader
+    .select({
+      collection: collections,
+      run: collectionRuns,
+      posts: collectionCounts.posts,
+      lastAddedAt: sql<number | null>`${lastAdded}`,
+    })
+    .from(collections)
+    .leftJoin(collectionCounts, eq(collectionCounts.collectionId, collections.id))
+    .leftJoin(collectionRuns, eq(collectionRuns.collectionId, collections.id))
+    .where(
+      and(eq(collections.deleted, false), id === undefined ? undefined : eq(collections.id, id)),
+    );
+  return rows.map(({ collection, run, posts, lastAddedAt }) => ({
+    ...collection,
+    posts: posts ?? 0,
+    /** When it last gained a post or was edited. */
+    changedAt: Math.max(lastAddedAt ?? 0, collection.updatedAt),
+    lastRunAt: run?.lastRunAt ?? null,
+    gaps: run?.gaps ?? [],
+    failure: run?.failure ?? null,
+  }));
+}
+
+export type CollectionSummary = Awaited<ReturnType<typeof summarise>>[number];
+
+/** By name, so that a row never moves from under a finger when a run ends. */
+export async function listCollections(reader: Reader): Promise<CollectionSummary[]> {
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
+  return (await summarise(reader)).sort((a, b) => compare(a.name, b.name));
+}
+
+export async function describeCollection(reader: Reader, id: string) {
+  const [summary] = await summarise(reader, id);
+  if (!summary) return null;
+  const offered = await reader.$count(collectionOffers, eq(collectionOffers.collectionId, id));
+  return { ...summary, offered };
+}
+
+export async function findCollection(reader: Reader, id: string) {
+  const [row] = await reader.select().from(collections).where(eq(collections.id, id));
+  return row;
+}
+
+/** Tombstones included. */
+export const findItems = (reader: Reader, ids: readonly string[]) =>
+  reader.select().from(collectionItems).where(isAmong(collectionItems.id, ids));
+
+export async function collectionIdsOf(reader: Reader, postId: string): Promise<string[]> {
+  const rows = await reader
+    .select()
+    .from(collectionItems)
+    .where(eq(collectionItems.postId, postId));
+  return rows.flatMap((row) => (row.deleted ? [] : row.collectionId));
+}

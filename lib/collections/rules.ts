@@ -1,0 +1,32 @@
+import { termKey } from '../words/terms';
+import type { CollectionSettings } from './types';
+
+export const LONGEST_NAME = 60;
+export const MOST_TERMS = 20;
+
+export type SettingsProblem = 'noName' | 'longName' | 'noTerms' | 'manyTerms' | 'excludesOwnTerm';
+
+export const tidyName = (name: string) => name.replace(/[\s\0]+/g, ' ').trim();
+
+/** What is wrong with each field, if anything. The editor and the save both ask here. */
+export function problemsWith({ name, type, terms, excludedTerms }: CollectionSettings) {
+  const problems: Partial<Record<'name' | 'terms' | 'excludedTerms', SettingsProblem>> = {};
+  const { length } = [...tidyName(name)];
+  if (length === 0) problems.name = 'noName';
+  if (length > LONGEST_NAME) problems.name = 'longName';
+  if (type === 'manual') return problems;
+
+  const keys = terms.map(termKey);
+  if (terms.length === 0) problems.terms = 'noTerms';
+  if (terms.length > MOST_TERMS) problems.terms = 'manyTerms';
+  if (excludedTerms.length > MOST_TERMS) problems.excludedTerms = 'manyTerms';
+  if (excludedTerms.some((term) => keys.includes(termKey(term))))
+    problems.excludedTerms = 'excludesOwnTerm';
+  return problems;
+}
+
+export type MatchRule = Pick<CollectionSettings, 'terms' | 'excludedTerms' | 'matchMode'>;
+
+/** Changes when a collection may match other posts than before, and not on a rename or a pause. */
+export const ruleKeyOf = ({ terms, excludedTerms, matchMode }: MatchRule) =>
+  JSON.stringify([matchMode, [...terms].sort(), [...excludedTerms].sort()]);
