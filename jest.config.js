@@ -3,6 +3,7 @@ const SOURCE = '\\.[cm]?[jt]sx?$';
 
 /** Packages that ship only ES modules, which Jest has to compile. */
 const ES_MODULES = [
+  '@fastify/cookie',
   'cookie',
   'content-disposition',
   'request-filtering-agent',

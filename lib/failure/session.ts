@@ -1,1 +1,11 @@
-export type SessionFailure = { kind: 'signedOut' };
+export type SessionFailure = {
+  kind:
+    | 'signedOut'
+    | 'signInCancelled'
+    | 'codeRefused'
+    | 'notAllowed'
+    | 'clientRefused'
+    | 'noServer'
+    | 'deviceLocked'
+    | 'insecurePage';
+};

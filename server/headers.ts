@@ -1,0 +1,29 @@
+import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { Settings } from './settings';
+
+export function securityHeaders({ network, publicUrl }: Settings): FastifyHelmetOptions {
+  // X keeps videos and default avatars on siblings of its picture host.
+  const media = network.mediaUrl.replace('//pbs.twimg.com', '//*.twimg.com');
+  const pictures = ["'self'", 'blob:', 'data:', media];
+  return {
+    contentSecurityPolicy: {
+      useDefaults: false,
+      directives: {
+        defaultSrc: ["'self'"],
+        scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+        // React Native for Web writes its styles at run time.
+        styleSrc: ["'self'", "'unsafe-inline'"],
+        imgSrc: pictures,
+        mediaSrc: pictures,
+        // The diary fetches pictures to keep its own copies.
+        connectSrc: pictures,
+        objectSrc: ["'none'"],
+        baseUri: ["'none'"],
+        formAction: ["'self'"],
+        frameAncestors: ["'none'"],
+      },
+    },
+    crossOriginOpenerPolicy: false,
+    strictTransportSecurity: publicUrl?.startsWith('https:') ? { includeSubDomains: false } : false,
+  };
+}

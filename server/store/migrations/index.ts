@@ -1,0 +1,9 @@
+import type { Migration } from 'kysely';
+import { syncMigration } from '../../sync/migration';
+import { accountsMigration } from './accounts';
+
+/** Applied at start, in the order of their names. A released migration never changes. */
+export const migrations: Record<string, Migration> = {
+  '001-accounts': accountsMigration,
+  '002-sync': syncMigration,
+};

@@ -1,0 +1,4 @@
+import type { FastifyPluginAsync } from 'fastify';
+import type { Backend } from '../backend';
+
+export const syncRoutes: FastifyPluginAsync<Backend> = async () => {};
