@@ -1,1 +1,3 @@
-export type CollectionsFailure = never;
+import type { SettingsProblem } from '../collections/rules';
+
+export type CollectionsFailure = { kind: SettingsProblem | 'budgetSpent' };
