@@ -1,0 +1,25 @@
+import {
+  SHORTEST_INTERVAL_MINUTES,
+  TIME_BUDGET_MS,
+  type BackgroundTask,
+  type BackgroundWork,
+} from './types';
+
+let defined: BackgroundWork | undefined;
+let timer: ReturnType<typeof setInterval> | undefined;
+
+function runIfHidden() {
+  if (document.hidden) defined?.(AbortSignal.timeout(TIME_BUDGET_MS)).catch(() => {});
+}
+
+/** A browser's only background is a tab that is open and out of view. */
+export const backgroundTask: BackgroundTask = {
+  define(work) {
+    defined = work;
+  },
+  async setScheduled(scheduled) {
+    clearInterval(timer);
+    if (scheduled) timer = setInterval(runIfHidden, SHORTEST_INTERVAL_MINUTES * 60_000);
+  },
+  reach: async () => 'whileOpen',
+};
