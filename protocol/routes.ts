@@ -15,4 +15,4 @@ export const ROUTES = {
 export const GENERATION_HEADER = 'x-grant-generation';
 
 /** Where the sign-in page sends a phone back to. */
-export const APP_RETURN = { scheme: 'tuckbird', path: 'signed-in' } as const;
+export const APP_RETURN = 'tuckbird://signed-in';

@@ -5,7 +5,7 @@ const LOOPBACK = ['127.0.0.1', 'localhost', '[::1]'];
 
 /** A sign-in code is forwarded only to the phone app or to this server's own web app. */
 export function isOurApp({ settings, publicUrl }: Backend, address: URL): boolean {
-  if (address.href === `${APP_RETURN.scheme}://${APP_RETURN.path}`) return true;
+  if (address.href === APP_RETURN) return true;
   if (settings.extraReturnSchemes.includes(address.protocol.slice(0, -1))) return true;
 
   const own = new URL(publicUrl());

@@ -5,8 +5,12 @@ import { refreshSession } from './auth';
 import { send, type Link } from './send';
 import type { Call, Session } from './types';
 
-/** A browser keeps no token across a reload, so it starts without a session token. */
-export type Credentials = Omit<SessionReply, 'sessionToken'> & { sessionToken?: string };
+export interface Credentials extends Omit<SessionReply, 'sessionToken'> {
+  /** A browser keeps no token across a reload, so it starts without one. */
+  sessionToken?: string;
+  /** The session was refused for good. Only a new sign-in helps. */
+  lost?: boolean;
+}
 
 interface Owner {
   /** Aborts when the account closes. */
@@ -24,7 +28,7 @@ const MOST_ATTEMPTS = 4;
 export function createSession(link: Link, initial: Credentials, owner: Owner): Session {
   let current = initial;
   let refreshing: Promise<void> | null = null;
-  let lost = false;
+  let { lost } = initial;
 
   function lose(): never {
     if (!lost) owner.onLost();

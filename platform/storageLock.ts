@@ -1,0 +1,9 @@
+export interface StorageLock {
+  /** Resolves once this is the only running copy of the app. `onWait` runs if there is another. */
+  claim(onWait: () => void): Promise<void>;
+  /** Asks every other copy to step aside. */
+  takeOver(): void;
+}
+
+/** A phone runs one copy, which the UI and the background task share. */
+export const storageLock: StorageLock = { claim: async () => {}, takeOver() {} };

@@ -1,0 +1,27 @@
+import { FailureError } from '@/lib/failure';
+import type { StorageLock } from './storageLock';
+
+const NAME = 'tuckbird-storage';
+
+// Only unloading frees the database's files. The reloaded tab then waits its turn.
+const tabs = new BroadcastChannel(NAME);
+tabs.onmessage = () => location.reload();
+
+let claimed: Promise<void> | undefined;
+
+/** SQLite's files open in one tab at a time, so a page holds this lock for as long as it lives. */
+export const storageLock: StorageLock = {
+  claim: (onWait) =>
+    (claimed ??= new Promise((resolve, reject) => {
+      if (!isSecureContext) throw new FailureError({ kind: 'insecurePage' });
+      const hold = () => new Promise(() => resolve());
+      navigator.locks
+        .request(NAME, { ifAvailable: true }, (lock) => {
+          if (lock) return hold();
+          onWait();
+          return navigator.locks.request(NAME, hold);
+        })
+        .catch(reject);
+    })),
+  takeOver: () => tabs.postMessage('step aside'),
+};

@@ -1,0 +1,91 @@
+import { Mutex } from 'async-mutex';
+import { failureOf } from '@/lib/failure';
+import { createObservable } from '@/lib/observable';
+import type { Credentials } from '../session/session';
+import { openAccount, type OpenedAccount } from './open';
+import { forgetAccount, recallAccount, rememberAccount } from './remembered';
+import { createRevocations } from './revocations';
+import { createSignIn } from './signIn';
+import type { Accounts, AccountState, Device } from './types';
+
+const ignore = () => {};
+
+/** Which account is open on this device. Changes to that take turns. */
+export function createAccounts(device: Device): Accounts {
+  const state = createObservable<AccountState>({ status: 'opening' });
+  const turns = new Mutex();
+  const revocations = createRevocations(device);
+  const signIn = createSignIn(device, revocations.settle);
+  let opened: OpenedAccount | null = null;
+
+  const fail = (error: unknown) => state.set({ status: 'failed', failure: failureOf(error) });
+  const tellBackend = () => void revocations.settle().catch(ignore);
+
+  async function open(account: Credentials | null) {
+    if (!account) return state.set({ status: 'signedOut' });
+    opened = await openAccount(device, account, () => void lose(account).catch(ignore));
+    state.set({ status: account.lost ? 'lost' : 'signedIn', context: opened.context });
+  }
+
+  const close: OpenedAccount['close'] = async (remove) => {
+    const closing = opened;
+    opened = null;
+    state.set({ status: 'opening' });
+    await closing?.close(remove);
+  };
+
+  async function lose(account: Credentials) {
+    if (opened?.account !== account) return;
+    state.set({ status: 'lost', context: opened.context });
+    await turns.runExclusive(() => rememberAccount(device, { ...account, lost: true }));
+  }
+
+  async function launch() {
+    // A code lasts 30 seconds, so it is spent before any wait for another tab.
+    const fresh = await signIn.resume();
+    await device.storageLock.claim(() => state.set({ status: 'waiting' }));
+    const remembered = await recallAccount(device);
+    await open(fresh?.user.id === remembered?.user.id ? fresh : remembered);
+    tellBackend();
+  }
+
+  const restore = () =>
+    turns.runExclusive(async () => {
+      if (['opening', 'failed'].includes(state.get().status)) await launch().catch(fail);
+    });
+
+  const leave = (remove: 'caches' | 'everything') =>
+    turns
+      .runExclusive(async () => {
+        if (!opened) return;
+        const { account } = opened;
+        await close(remove);
+        await revocations.owe(account);
+        await forgetAccount(device);
+      })
+      // Welcome follows, or the same account again if a step failed.
+      .finally(restore);
+
+  device.link.online.subscribe(tellBackend);
+  // A launch in the background may have found the phone locked.
+  device.foreground.subscribe(() => {
+    if (device.foreground.get()) void restore();
+  });
+
+  return {
+    state,
+    attempt: signIn.attempt,
+    restore,
+    async signIn() {
+      const account = await signIn.start();
+      if (!account) return;
+      const isSameUser = account.user.id === opened?.account.user.id;
+      await turns
+        .runExclusive(() => close(isSameUser ? 'nothing' : 'caches').then(() => open(account)))
+        .catch(fail);
+    },
+    signOut: () => leave('caches'),
+    deleteLocalData: () => leave('everything'),
+    takeOver: () => device.storageLock.takeOver(),
+  };
+}

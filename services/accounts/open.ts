@@ -1,0 +1,65 @@
+import { clearCaches } from '@/db/caches';
+import { openDatabase } from '@/db/database';
+import type { AccountContext } from '../context';
+import { createSession, type Credentials } from '../session/session';
+import { deviceIdOf, rememberAccount } from './remembered';
+import type { Device } from './types';
+
+export type OpenedAccount = Awaited<ReturnType<typeof openAccount>>;
+
+async function openNamed(device: Device, name: string) {
+  const connection = await device.openConnection(name);
+  return openDatabase(connection).catch(async (error: unknown) => {
+    await connection.close();
+    throw error;
+  });
+}
+
+/** Each account has a database and an image folder of its own, so no other account can see them. */
+export async function openAccount(device: Device, account: Credentials, onLost: () => void) {
+  const { link, now, newId, foreground, preferences } = device;
+  const { user } = account;
+  const databaseName = `account-${user.id}.db`;
+  const deviceId = await deviceIdOf(device);
+  const db = await openNamed(device, databaseName);
+  const images = device.openImageStore(user.id);
+  const lifetime = new AbortController();
+  const { signal } = lifetime;
+
+  const session = createSession(link, account, {
+    lifetime: signal,
+    onLost,
+    onRefreshed(credentials) {
+      // The refresh token never changes, so a failed save costs only another refresh.
+      if (!signal.aborted) rememberAccount(device, credentials).catch(() => {});
+    },
+  });
+  const context: AccountContext = {
+    user,
+    deviceId,
+    db,
+    images,
+    session,
+    now,
+    newId,
+    online: link.online,
+    foreground,
+    preferences,
+    signal,
+  };
+
+  return {
+    context,
+    account,
+    /** Cancels the account's running work, then removes as much as was asked. */
+    async close(remove: 'nothing' | 'caches' | 'everything') {
+      lifetime.abort();
+      // A full disk must not keep anyone signed in.
+      if (remove === 'caches') await db.write(clearCaches).catch(() => {});
+      await db.close();
+      if (remove !== 'everything') return;
+      await device.deleteDatabase(databaseName);
+      await images.removeAll();
+    },
+  };
+}
