@@ -155,6 +155,19 @@ CREATE TABLE `search_words` (
 	PRIMARY KEY(`word`, `archivedAt`, `documentId`)
 );
 --> statement-breakpoint
+CREATE TABLE `absences` (
+	`postId` text PRIMARY KEY NOT NULL,
+	`reason` text NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE `listings` (
+	`kind` text NOT NULL,
+	`subject` text NOT NULL,
+	`fetchedAt` integer NOT NULL,
+	`cursor` text,
+	PRIMARY KEY(`kind`, `subject`)
+);
+--> statement-breakpoint
 CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`participantIds` text NOT NULL,

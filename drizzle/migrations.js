@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema ebf55223e587
+  // schema 0f36d17fafa7

@@ -4,4 +4,6 @@ export type UsageParams = {
   Usage: undefined;
 };
 
-export const usageRoutes: Routes<UsageParams> = {};
+export const usageRoutes: Routes<UsageParams> = {
+  Usage: { path: 'settings/usage', load: () => import('./UsageScreen') },
+};

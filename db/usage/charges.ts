@@ -1,9 +1,8 @@
 import { gte, lt, sql } from 'drizzle-orm';
 import type { PricedItem } from '@/lib/usage/prices';
+import { DAYS_SHOWN } from '@/lib/usage/summary';
 import type { Reader, Transaction } from '../database';
 import { billedObjects, charges } from '../schema/usage';
-
-export const DAYS_KEPT = 7;
 
 export interface Bill {
   day: number;
@@ -32,7 +31,7 @@ export async function addBill(tx: Transaction, { day, automatic, objects, action
       set: { count: sql`${charges.count} + excluded.count` },
     });
   await tx.delete(billedObjects).where(lt(billedObjects.day, day));
-  await tx.delete(charges).where(lt(charges.day, day - DAYS_KEPT));
+  await tx.delete(charges).where(lt(charges.day, day - DAYS_SHOWN));
   tx.announce('usage');
 }
 

@@ -10,6 +10,7 @@ export type NetworkFailure =
   | { kind: 'postDeleted' | 'postProtected' | 'userNotFound' | 'userProtected' | 'userSuspended' }
   | { kind: 'replyRefused' | 'likeRefused' | 'placeRefused' | 'duplicate' }
   | { kind: 'inboxClosed' | 'encryptionRequired' | 'missingScope' | 'staleCursor' }
+  | { kind: 'searchHasNoWords' | 'searchTooLong' }
   /** Any other refusal, with the network's own reason. */
   | { kind: 'refused'; status: number; detail: string }
   | { kind: 'networkFault' | 'unreadableReply' };

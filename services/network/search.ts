@@ -1,7 +1,7 @@
 import { timeOfId } from '@/lib/post/ids';
 import { readEach, wirePost } from '@/lib/post/wire';
 import type { AccountContext } from '../context';
-import { fetchPage, type RangeOptions } from './pages';
+import { fetchPage, type PostPage, type RangeOptions } from './pages';
 import { request, type CallOptions } from './request';
 
 export const LONGEST_QUERY = 512;
@@ -12,10 +12,16 @@ export const SEARCH_REACH_MS = (7 * 24 * 60 - 10) * 60_000;
 const SEARCH = { endpoint: 'search', path: '/2/tweets/search/recent' };
 const SMALLEST_PAGE = 10;
 
-/** `query` is in the network's syntax. A start beyond the search's reach is left out, not refused. */
-export function searchRecent(context: AccountContext, query: string, options: RangeOptions = {}) {
+/** `query` is in the network's syntax. Bounds past the search's reach, which it refuses, are safe. */
+export async function searchRecent(
+  context: AccountContext,
+  query: string,
+  options: RangeOptions = {},
+): Promise<PostPage> {
   const horizon = context.now() - SEARCH_REACH_MS;
-  const { sinceId, startTime } = options;
+  const { sinceId, untilId, startTime } = options;
+  if (untilId && timeOfId(untilId) <= horizon)
+    return { posts: [], related: [], nextToken: null, newestId: null, oldestId: null };
   return fetchPage(
     context,
     { ...SEARCH, query: { query }, smallestPage: SMALLEST_PAGE },

@@ -1,5 +1,6 @@
 import { chargesSince } from '@/db/usage/charges';
-import { billingDay, dollarsFor } from '@/lib/usage/prices';
+import { billingDay } from '@/lib/usage/prices';
+import { summarize } from '@/lib/usage/summary';
 import type { AccountContext } from '../context';
 
 /** Whether background and timed work may still spend today. What the user asks for always runs. */
@@ -8,5 +9,5 @@ export async function mayRunAutomatically(context: AccountContext): Promise<bool
   if (budget === null) return true;
   const today = billingDay(context.now());
   const charges = await context.db.read((reader) => chargesSince(reader, today));
-  return dollarsFor(charges.filter(({ day, automatic }) => automatic && day === today)) < budget;
+  return summarize(charges, today).automatic < budget;
 }
