@@ -112,8 +112,8 @@ CREATE TABLE `entries` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `entries_postId_unique` ON `entries` (`postId`);--> statement-breakpoint
-CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`,`id`);--> statement-breakpoint
-CREATE INDEX `entries_kept` ON `entries` (`deleted`,`archivedAt`,`id`) WHERE "keptAt" is not null;--> statement-breakpoint
+CREATE INDEX `entries_by_time` ON `entries` (`deleted`,`archivedAt`,`postId`);--> statement-breakpoint
+CREATE INDEX `entries_kept` ON `entries` (`deleted`,`archivedAt`,`postId`) WHERE "keptAt" is not null;--> statement-breakpoint
 CREATE INDEX `entries_unsent` ON `entries` (`id`) WHERE unsent = 1;--> statement-breakpoint
 CREATE INDEX `entries_tombstones` ON `entries` (`seq`) WHERE deleted = 1;--> statement-breakpoint
 CREATE TABLE `images` (
@@ -142,17 +142,16 @@ CREATE TABLE `search_backlog` (
 CREATE TABLE `search_documents` (
 	`id` integer PRIMARY KEY NOT NULL,
 	`entryId` text NOT NULL,
-	`archivedAt` integer NOT NULL,
+	`segment` integer NOT NULL,
 	`words` text NOT NULL
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `search_documents_entryId_unique` ON `search_documents` (`entryId`);--> statement-breakpoint
-CREATE INDEX `search_documents_by_time` ON `search_documents` (`archivedAt`);--> statement-breakpoint
 CREATE TABLE `search_words` (
+	`segment` integer NOT NULL,
 	`word` text NOT NULL,
-	`archivedAt` integer NOT NULL,
 	`documentId` integer NOT NULL,
-	PRIMARY KEY(`word`, `archivedAt`, `documentId`)
+	PRIMARY KEY(`segment`, `word`, `documentId`)
 );
 --> statement-breakpoint
 CREATE TABLE `absences` (

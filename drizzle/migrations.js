@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 0f36d17fafa7
+  // schema f840371935e5

@@ -1,6 +1,6 @@
 import { and, eq, notExists } from 'drizzle-orm';
 import { insertMany, isAmong } from '../bulk';
-import type { Transaction } from '../database';
+import type { Reader, Transaction } from '../database';
 import { annotations, images } from '../schema/diary';
 
 type NamedImage = Pick<typeof images.$inferSelect, 'key' | 'sourceUrl' | 'size' | 'uploaded'>;
@@ -35,4 +35,12 @@ export async function markStored(tx: Transaction, keys: readonly string[]) {
     .set({ stored: true, failures: 0, retryAt: 0 })
     .where(isAmong(images.key, keys));
   tx.announce('image', keys);
+}
+
+export async function storedAmong(reader: Reader, keys: readonly string[]): Promise<string[]> {
+  const rows = await reader
+    .select({ key: images.key })
+    .from(images)
+    .where(and(isAmong(images.key, keys), eq(images.stored, true)));
+  return rows.map((row) => row.key);
 }

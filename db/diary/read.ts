@@ -29,3 +29,10 @@ export async function findAnnotation(reader: Reader, id: string): Promise<Annota
 /** A post's memberships of collections, tombstones included. */
 export const membershipsOf = (reader: Reader, postIds: readonly string[]) =>
   reader.select().from(collectionItems).where(isAmong(collectionItems.postId, postIds));
+
+export async function annotationsByEntry(reader: Reader, entryIds: readonly string[]) {
+  const byEntry = new Map(entryIds.map((id) => [id, [] as Annotation[]]));
+  for (const annotation of await annotationsOf(reader, entryIds))
+    byEntry.get(annotation.diaryEntryId)?.push(annotation);
+  return byEntry;
+}

@@ -20,9 +20,9 @@ export const entries = sqliteTable(
     postSnapshot: text({ mode: 'json' }).$type<Post>().notNull(),
   },
   (table) => [
-    index('entries_by_time').on(table.deleted, table.archivedAt, table.id),
+    index('entries_by_time').on(table.deleted, table.archivedAt, table.postId),
     index('entries_kept')
-      .on(table.deleted, table.archivedAt, table.id)
+      .on(table.deleted, table.archivedAt, table.postId)
       .where(sql`"keptAt" is not null`),
     ...syncedIndexes('entries', table),
   ],

@@ -1,4 +1,4 @@
-import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 // The web build's SQLite has no full-text search, so the index is made of plain tables.
 
@@ -6,21 +6,21 @@ import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlit
 export const searchBacklog = sqliteTable('search_backlog', { entryId: text().primaryKey() });
 
 /** One row for each live entry, with its annotations. */
-export const searchDocuments = sqliteTable(
-  'search_documents',
-  {
-    id: integer().primaryKey(),
-    entryId: text().notNull().unique(),
-    archivedAt: integer().notNull(),
-    /** Its words in order, with a space on both sides of each. */
-    words: text().notNull(),
-  },
-  (table) => [index('search_documents_by_time').on(table.archivedAt)],
-);
+export const searchDocuments = sqliteTable('search_documents', {
+  /** Rises with the time of archiving, so that results need no sorting. */
+  id: integer().primaryKey(),
+  entryId: text().notNull().unique(),
+  segment: integer().notNull(),
+  /** Its words in order, each after a space. */
+  words: text().notNull(),
+});
 
-/** For each word, the documents that have it, already in the diary's order. */
+/**
+ * Which documents have each word. New rows share the last segment, so adding them touches the same
+ * few pages however large the diary has grown.
+ */
 export const searchWords = sqliteTable(
   'search_words',
-  { word: text().notNull(), archivedAt: integer().notNull(), documentId: integer().notNull() },
-  (table) => [primaryKey({ columns: [table.word, table.archivedAt, table.documentId] })],
+  { segment: integer().notNull(), word: text().notNull(), documentId: integer().notNull() },
+  (table) => [primaryKey({ columns: [table.segment, table.word, table.documentId] })],
 );

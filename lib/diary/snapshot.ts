@@ -7,6 +7,9 @@ export interface SnapshotPicture {
   size: 'small' | 'full';
 }
 
+/** In bytes. A larger photo is resized. */
+export const LARGEST_IMAGE = 10_000_000;
+
 const withQuoted = (post: Post) => (post.quoted ? [post, post.quoted] : [post]);
 
 /**

@@ -1,1 +1,3 @@
-export type DiaryFailure = never;
+export type DiaryFailure =
+  | { kind: 'entryGone' | 'emptyNote' | 'cameraDenied' | 'photoUnreadable' | 'noPasscode' }
+  | { kind: 'tooManyPhotos'; most: number };

@@ -3,15 +3,13 @@ import { planPictures } from '@/lib/diary/snapshot';
 import type { Post } from '@/lib/post/types';
 import { automaticStamp, entryIdOf, userStamp, type Writer } from '@/lib/records';
 
+type Keeper = Writer & { newId: () => string };
+
 /**
  * A post's first entry. One `kept` by hand has the user's stamp and full-size pictures; one that a
  * collection `gathered` has the automatic stamp and small ones.
  */
-export function newEntry(
-  writer: Writer & { newId: () => string },
-  post: Post,
-  how: 'kept' | 'gathered',
-): Entry {
+export function newEntry(writer: Keeper, post: Post, how: 'kept' | 'gathered'): Entry {
   const now = writer.now();
   const kept = how === 'kept';
   return {
@@ -28,3 +26,13 @@ export function newEntry(
     postSnapshot: { ...post, repost: null },
   };
 }
+
+/** The next version of an entry that the user swiped or wrote in. Its snapshot stays frozen. */
+export const keptByHand = (writer: Keeper, entry: Entry): Entry => ({
+  ...entry,
+  ...userStamp(writer, entry),
+  deleted: false,
+  keptAt: entry.keptAt ?? writer.now(),
+  heldUntil: null,
+  pictures: planPictures(entry.postSnapshot, 'full', writer.newId, entry.pictures),
+});

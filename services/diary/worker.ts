@@ -1,3 +1,78 @@
-import type { AccountContext } from '../context';
+import { hastenCopies, nextCopyTime } from '@/db/diary/imageWork';
+import { hasBacklog, indexStep } from '@/db/diary/searchIndex';
+import { onWake, type AccountContext } from '../context';
+import { copyPictures, removeUnusedImages } from './pictures';
 
-export function startPictureCopying(_context: AccountContext): void {}
+/** Indexing waits for writes to pause, so that it never slows a sync or an import. */
+const QUIET_MS = 1000;
+const RETRY_MS = 15_000;
+/** A picture that has failed this often is probably gone, and a reconnection does not hurry it. */
+const HOPEFUL_FAILURES = 5;
+
+/**
+ * Runs a job, never twice at once. The job returns how long to rest before its next run, or null
+ * when it has nothing left to do. The returned function sets that time anew.
+ */
+function chore({ signal }: AccountContext, job: () => Promise<number | null>) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let running: { askedMs: number | null } | null = null;
+
+  async function run() {
+    running = { askedMs: null };
+    const restMs = await job().catch(() => RETRY_MS);
+    const next = running.askedMs ?? restMs;
+    running = null;
+    if (next !== null) runIn(next);
+  }
+
+  function runIn(ms: number) {
+    clearTimeout(timer);
+    if (running) running.askedMs = ms;
+    else if (!signal.aborted) timer = setTimeout(run, ms);
+  }
+
+  signal.addEventListener('abort', () => clearTimeout(timer));
+  return runIn;
+}
+
+/** The diary's upkeep: it copies pictures, frees unused ones and keeps the search index current. */
+export function startPictureCopying(context: AccountContext): void {
+  const { db, now, online } = context;
+  let woke = true;
+  let behind = false;
+
+  const tendImagesIn = chore(context, async () => {
+    await removeUnusedImages(context);
+    if ((await db.read(nextCopyTime)) === null) return null;
+    if (woke) await db.write((tx) => hastenCopies(tx, HOPEFUL_FAILURES));
+    woke = false;
+    await copyPictures(context);
+    const next = await db.read(nextCopyTime);
+    return next === null || !online.get() ? null : Math.max(next - now(), RETRY_MS);
+  });
+
+  const indexIn = chore(context, async () => {
+    if (!behind && !(await db.read(hasBacklog))) return null;
+    behind = await db.write(async (tx) => {
+      const more = await indexStep(tx);
+      // A search that said it was catching up can now be finished.
+      if (behind && !more) tx.announce('diary');
+      return more;
+    });
+    return behind ? 0 : null;
+  });
+
+  const tend = () => {
+    tendImagesIn(0);
+    indexIn(QUIET_MS);
+  };
+  db.subscribe((changes) => {
+    if (changes.some(({ type }) => type === 'entry')) tend();
+    else if (changes.some(({ type }) => type === 'image')) tendImagesIn(0);
+  });
+  onWake(context, () => {
+    woke = true;
+    tend();
+  });
+  tend();
+}

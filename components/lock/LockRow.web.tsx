@@ -1,0 +1,2 @@
+/** The lock is for phones and tablets. */
+export const LockRow = () => null;
