@@ -1,7 +1,7 @@
 export const TOPICS = [
   /** The rows of a feed. Id: the feed's name. */
   'timeline',
-  /** Id: a listed post id. */
+  /** Id: the feed's name. */
   'unread',
   /** A cached post. Id: its listed id. */
   'post',

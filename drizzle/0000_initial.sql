@@ -224,6 +224,27 @@ CREATE TABLE `reactions` (
 	`undone` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `timeline_entries` (
+	`arrival` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
+	`feed` text NOT NULL,
+	`postId` text NOT NULL,
+	`position` integer NOT NULL,
+	`isRead` integer DEFAULT false NOT NULL,
+	`traits` integer NOT NULL,
+	`handle` text NOT NULL,
+	`foldedText` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `timeline_in_order` ON `timeline_entries` (`feed`,`position`,`traits`,`handle`);--> statement-breakpoint
+CREATE INDEX `timeline_unread` ON `timeline_entries` (`feed`,`isRead`,`position`);--> statement-breakpoint
+CREATE UNIQUE INDEX `timeline_entries_feed_postId_unique` ON `timeline_entries` (`feed`,`postId`);--> statement-breakpoint
+CREATE TABLE `timeline_gaps` (
+	`feed` text NOT NULL,
+	`untilId` text NOT NULL,
+	`sinceId` text NOT NULL,
+	PRIMARY KEY(`feed`, `untilId`)
+);
+--> statement-breakpoint
 CREATE TABLE `billed_objects` (
 	`day` integer NOT NULL,
 	`item` text NOT NULL,
