@@ -224,6 +224,38 @@ CREATE TABLE `reactions` (
 	`undone` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `device_places` (
+	`id` text PRIMARY KEY NOT NULL,
+	`listedId` text NOT NULL,
+	`at` integer NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text
+);
+--> statement-breakpoint
+CREATE INDEX `device_places_unsent` ON `device_places` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `device_places_tombstones` ON `device_places` (`seq`) WHERE deleted = 1;--> statement-breakpoint
+CREATE TABLE `foreign_records` (
+	`id` text PRIMARY KEY NOT NULL,
+	`updatedAt` integer NOT NULL,
+	`device` text NOT NULL,
+	`deleted` integer DEFAULT false NOT NULL,
+	`unsent` integer DEFAULT true NOT NULL,
+	`seq` integer,
+	`extra` text,
+	`mediaKeys` text NOT NULL,
+	`body` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `foreign_records_unsent` ON `foreign_records` (`id`) WHERE unsent = 1;--> statement-breakpoint
+CREATE INDEX `foreign_records_tombstones` ON `foreign_records` (`seq`) WHERE deleted = 1;--> statement-breakpoint
+CREATE TABLE `unconfirmed_records` (
+	`id` text PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `timeline_entries` (
 	`arrival` integer PRIMARY KEY AUTOINCREMENT NOT NULL,
 	`feed` text NOT NULL,

@@ -1,0 +1,57 @@
+import { getTableColumns, sql } from 'drizzle-orm';
+import { insertMany, isAmong } from '../bulk';
+import { putCollections, putItems, removeCollections, removeItems } from '../collections/write';
+import type { Transaction } from '../database';
+import { putAnnotations, putEntries, removeAnnotations, removeEntries } from '../diary/write';
+import { collectionItems, collections } from '../schema/collections';
+import { annotations, entries } from '../schema/diary';
+import { devicePlaces, foreignRecords } from '../schema/sync';
+
+export const TABLES = {
+  collection: collections,
+  entry: entries,
+  annotation: annotations,
+  item: collectionItems,
+  place: devicePlaces,
+  foreign: foreignRecords,
+};
+
+export type Kind = keyof typeof TABLES;
+export const KINDS = Object.keys(TABLES) as Kind[];
+
+export type Rows = { [K in Kind]: (typeof TABLES)[K]['$inferSelect'] };
+
+/** A row of any table that syncs. */
+export type LocalRecord<K extends Kind = Kind> = { [P in K]: { kind: P; row: Rows[P] } }[K];
+
+// SQLite picks a partial index only for a literal condition, not for a bound parameter.
+export const isUnsent = (kind: Kind) => sql`${TABLES[kind].unsent} = 1`;
+export const isTombstone = (kind: Kind) => sql`${TABLES[kind].deleted} = 1`;
+
+interface Writes<K extends Kind> {
+  put(tx: Transaction, rows: readonly Rows[K][]): Promise<void>;
+  remove(tx: Transaction, ids: readonly string[]): Promise<void>;
+}
+
+function plainWrites(kind: 'place' | 'foreign'): Writes<typeof kind> {
+  const table = TABLES[kind];
+  const columns = Object.keys(getTableColumns(table)) as (keyof Rows[typeof kind])[];
+  return {
+    async put(tx, rows) {
+      await insertMany(tx, table, rows, columns);
+      tx.announce('sync');
+    },
+    async remove(tx, ids) {
+      await tx.delete(table).where(isAmong(table.id, ids));
+    },
+  };
+}
+
+export const WRITES: { [K in Kind]: Writes<K> } = {
+  collection: { put: putCollections, remove: removeCollections },
+  entry: { put: putEntries, remove: removeEntries },
+  annotation: { put: putAnnotations, remove: removeAnnotations },
+  item: { put: putItems, remove: removeItems },
+  place: plainWrites('place'),
+  foreign: plainWrites('foreign'),
+};

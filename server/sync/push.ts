@@ -1,0 +1,67 @@
+import {
+  envelopeSchema,
+  isNewer,
+  isOversized,
+  type Envelope,
+  type Push,
+  type PushReply,
+  type Receipt,
+  type Refusal as RefusedRecord,
+} from '@/protocol/sync';
+import { Refusal } from '../errors';
+import { changeAccount, type SyncBackend } from './account';
+import { formatCursor, historyOf, logStart, parseCursor, resetFor } from './cursor';
+import { storeRecords } from './records';
+
+function screen(records: Push['records']) {
+  const valid = new Map<string, Envelope>();
+  const refused: RefusedRecord[] = [];
+  for (const record of records) {
+    const { id } = record;
+    const envelope = envelopeSchema.safeParse(record).data;
+    const twin = valid.get(id);
+    if (!envelope) refused.push({ id, reason: 'invalid' });
+    else if (isOversized(envelope)) refused.push({ id, reason: 'tooLarge' });
+    else if (!twin || isNewer(envelope, twin)) valid.set(id, envelope);
+  }
+  // With tombstones last, a page that ends inside an edit shows both notes instead of neither, and
+  // a purge reaches the one number that the pushing device knows the whole batch by.
+  const envelopes = [...valid.values()].sort((a, b) => Number(a.deleted) - Number(b.deleted));
+  return { envelopes, refused };
+}
+
+/** Resolves once the batch has committed. Repeating a push changes no record's content. */
+export function push(backend: SyncBackend, accountId: string, request: Push): Promise<PushReply> {
+  const given = request.since ? parseCursor(request.since) : null;
+  const screened = screen(request.records);
+
+  return changeAccount(backend.store, accountId, async (tx, account) => {
+    if (given && (await resetFor(tx, account, given))) throw new Refusal(409, 'pullFirst');
+    const upToDate = given?.seq === account.head;
+    await logStart(tx, account, backend.startedAt);
+    const { refused, missingImages } = await storeRecords(
+      tx,
+      account,
+      screened.envelopes,
+      backend.now(),
+    );
+
+    const receipt: Receipt = {
+      batch: request.batch,
+      seq: account.head,
+      refused: [...screened.refused, ...refused],
+      missingImages,
+    };
+    const saved = { receipt: JSON.stringify(receipt) };
+    await tx
+      .insertInto('sync_receipts')
+      .values({ account_id: accountId, device: request.device, ...saved })
+      .onConflict((conflict) => conflict.columns(['account_id', 'device']).doUpdateSet(saved))
+      .execute();
+
+    if (!given) return { receipt, cursor: '' };
+    // A device that had everything else need not download what it has just sent.
+    const seq = upToDate ? account.head : given.seq;
+    return { receipt, cursor: formatCursor({ ...given, ...historyOf(account), seq }) };
+  });
+}

@@ -1,0 +1,86 @@
+import type * as z from 'zod/mini';
+import { FailureError, type Failure } from '@/lib/failure';
+import { IMAGE_TYPE, pageSchema, pushReplySchema, type Push, type Refusal } from '@/protocol/sync';
+import type { AccountContext } from '../context';
+import type { Call } from '../session/types';
+
+const RECORDS_TIMEOUT_MS = 60_000;
+/** Enough for the largest image at about 300 kbit/s. */
+const IMAGE_TIMEOUT_MS = 300_000;
+const DEFAULT_PAUSE_MS = 60_000;
+const LONGEST_PAUSE_MS = 3_600_000;
+
+const IMAGE_REFUSALS: Record<number, Refusal['reason']> = {
+  400: 'invalid',
+  413: 'tooLarge',
+  507: 'accountFull',
+};
+
+/** A pause that ends too far ahead was set before the clock was turned back. */
+export const isPause = (failure: Failure, now: number) =>
+  failure.kind === 'syncPaused' && now < failure.until && failure.until <= now + LONGEST_PAUSE_MS;
+
+const badReply = (): never => {
+  throw new FailureError({ kind: 'syncBadReply' });
+};
+
+export type Backend = ReturnType<typeof connectBackend>;
+
+/** The four routes. Whatever goes wrong is thrown as a failure that Settings can put in words. */
+export function connectBackend(context: AccountContext, signal: AbortSignal) {
+  const call = (path: string, options: Call) =>
+    context.session.callBackend(path, { signal, ...options });
+
+  function expectSuccess({ ok, status, headers }: Response) {
+    if (ok) return;
+    if (status !== 429) throw new FailureError({ kind: 'syncServerError', status });
+    const pause = Number(headers.get('retry-after')) * 1000 || DEFAULT_PAUSE_MS;
+    const until = context.now() + Math.min(pause, LONGEST_PAUSE_MS);
+    throw new FailureError({ kind: 'syncPaused', until });
+  }
+
+  async function read<T>(response: Response, schema: z.ZodMiniType<T>): Promise<T> {
+    expectSuccess(response);
+    return schema.safeParse(await response.json().catch(badReply)).data ?? badReply();
+  }
+
+  return {
+    async pull(since: string | null) {
+      const query = new URLSearchParams({ since: since ?? '', device: context.deviceId });
+      return read(await call(`/sync/pull?${query}`, { timeoutMs: RECORDS_TIMEOUT_MS }), pageSchema);
+    },
+
+    /** Null when the server wants a pull first, after a purge or a restore. */
+    async push(push: Omit<Push, 'device'>) {
+      const response = await call('/sync/push', {
+        method: 'POST',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify({ ...push, device: context.deviceId }),
+        timeoutMs: RECORDS_TIMEOUT_MS,
+      });
+      return response.status === 409 ? null : read(response, pushReplySchema);
+    },
+
+    async upload(key: string, bytes: Uint8Array): Promise<Refusal['reason'] | 'uploaded'> {
+      const response = await call(`/media/${key}`, {
+        method: 'PUT',
+        headers: { 'content-type': IMAGE_TYPE },
+        body: bytes,
+        timeoutMs: IMAGE_TIMEOUT_MS,
+      });
+      const refusal = IMAGE_REFUSALS[response.status];
+      if (!refusal) expectSuccess(response);
+      return refusal ?? 'uploaded';
+    },
+
+    /** Null when the server does not have it. */
+    async download(key: string): Promise<Uint8Array | null> {
+      const response = await call(`/media/${key}`, { timeoutMs: IMAGE_TIMEOUT_MS });
+      if (response.status === 404) return null;
+      expectSuccess(response);
+      // A hotel's sign-in page also answers 200, and must not be saved as somebody's photo.
+      if (response.headers.get('content-type') !== IMAGE_TYPE) badReply();
+      return new Uint8Array(await response.arrayBuffer());
+    },
+  };
+}

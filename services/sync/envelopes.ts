@@ -1,0 +1,70 @@
+import * as z from 'zod/mini';
+import type { LocalRecord } from '@/db/sync/tables';
+import { entryIdOf } from '@/lib/records';
+import type { Envelope, Page } from '@/protocol/sync';
+import { BODIES } from './bodies';
+
+// The one place where rows become envelopes and back, and so the place for encryption.
+
+const BODY_VERSION = 1;
+
+const bodySchema = z.object({
+  version: z.literal(BODY_VERSION),
+  kind: z.keyof(z.object(BODIES)),
+  fields: z.record(z.string(), z.unknown()),
+});
+
+/** A deleted note leaves nothing behind. No other tombstone lacks a body. */
+const DELETED_NOTE = {
+  diaryEntryId: '',
+  kind: 'text',
+  imageSyncKey: null,
+  createdAt: 0,
+  body: null,
+} as const;
+
+function mediaKeysOf({ kind, row }: LocalRecord): string[] {
+  if (kind === 'entry') return row.pictures.map((picture) => picture.key);
+  if (kind === 'annotation' && row.imageSyncKey && !row.deleted) return [row.imageSyncKey];
+  return kind === 'foreign' ? row.mediaKeys : [];
+}
+
+function bodyOf({ kind, row }: LocalRecord): string | null {
+  if (kind === 'foreign') return row.body;
+  if (kind === 'annotation' && row.deleted) return null;
+  const known = Object.entries(row).filter(([name]) => name in BODIES[kind].shape);
+  const fields = { ...row.extra, ...Object.fromEntries(known) };
+  return JSON.stringify({ version: BODY_VERSION, kind, fields });
+}
+
+export function toEnvelope(record: LocalRecord): Envelope {
+  const { id, updatedAt, device, deleted } = record.row;
+  return { id, updatedAt, device, deleted, mediaKeys: mediaKeysOf(record), body: bodyOf(record) };
+}
+
+/** Null for a body that this release cannot read. */
+function readBody(body: string) {
+  try {
+    const { kind, fields } = bodySchema.parse(JSON.parse(body));
+    // The fields are used as they came: the parsed copy would lack what a snapshot has gained.
+    BODIES[kind].parse(fields);
+    const unknown = Object.entries(fields).filter(([name]) => !(name in BODIES[kind].shape));
+    return { kind, fields, extra: unknown.length > 0 ? Object.fromEntries(unknown) : null };
+  } catch {
+    return null;
+  }
+}
+
+export function fromEnvelope({ mediaKeys, body, ...stamp }: Page['records'][number]): LocalRecord {
+  const clean = { ...stamp, unsent: false, extra: null };
+  if (body === null)
+    return { kind: 'annotation', row: { ...DELETED_NOTE, ...clean, deleted: true } };
+
+  const read = readBody(body);
+  // An entry under another post's id would break a constraint, and with it every later pull.
+  if (!read || (read.kind === 'entry' && stamp.id !== entryIdOf(String(read.fields.postId))))
+    return { kind: 'foreign', row: { ...clean, mediaKeys, body } };
+
+  const row = { ...read.fields, ...clean, extra: read.extra, heldUntil: null };
+  return { kind: read.kind, row } as LocalRecord;
+}
