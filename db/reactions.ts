@@ -1,0 +1,24 @@
+import { eq } from 'drizzle-orm';
+import { NO_REACTIONS, type Reactions } from '@/lib/reactions';
+import type { Reader, Transaction } from './database';
+import { reactions } from './schema/reactions';
+
+export async function reactionsTo(reader: Reader, postId: string): Promise<Reactions> {
+  const [row] = await reader.select().from(reactions).where(eq(reactions.postId, postId));
+  return row ?? NO_REACTIONS;
+}
+
+export async function changeReactions(
+  tx: Transaction,
+  postId: string,
+  change: (current: Reactions) => Reactions,
+) {
+  const before = await reactionsTo(tx, postId);
+  const after = { ...change(before), postId };
+  await tx
+    .insert(reactions)
+    .values(after)
+    .onConflictDoUpdate({ target: reactions.postId, set: after });
+  tx.announce('marks', [postId]);
+  return { before, after };
+}
