@@ -1,6 +1,7 @@
 import { and, eq, max, sql } from 'drizzle-orm';
 import { isAmong } from '../bulk';
 import type { Reader } from '../database';
+import { membershipsOf } from '../diary/read';
 import {
   collectionCounts,
   collectionItems,
@@ -8,6 +9,7 @@ import {
   collectionRuns,
   collections,
 } from '../schema/collections';
+import { entries } from '../schema/diary';
 
 async function summarise(reader: Reader, id?: string) {
   const lastAdded = reader
@@ -35,6 +37,7 @@ async function summarise(reader: Reader, id?: string) {
     /** When it last gained a post or was edited. */
     changedAt: Math.max(lastAddedAt ?? 0, collection.updatedAt),
     lastRunAt: run?.lastRunAt ?? null,
+    hasSearched: Object.keys(run?.searches ?? {}).length > 0,
     gaps: run?.gaps ?? [],
     failure: run?.failure ?? null,
   }));
@@ -65,9 +68,18 @@ export const findItems = (reader: Reader, ids: readonly string[]) =>
   reader.select().from(collectionItems).where(isAmong(collectionItems.id, ids));
 
 export async function collectionIdsOf(reader: Reader, postId: string): Promise<string[]> {
-  const rows = await reader
+  const rows = await membershipsOf(reader, [postId]);
+  return rows.flatMap((row) => (row.deleted ? [] : row.collectionId));
+}
+
+export const someItemsOf = (reader: Reader, collectionId: string, limit: number) =>
+  reader
     .select()
     .from(collectionItems)
-    .where(eq(collectionItems.postId, postId));
-  return rows.flatMap((row) => (row.deleted ? [] : row.collectionId));
+    .where(and(eq(collectionItems.collectionId, collectionId), eq(collectionItems.deleted, false)))
+    .limit(limit);
+
+export async function snapshotsOf(reader: Reader, entryIds: readonly string[]) {
+  const rows = await reader.select().from(entries).where(isAmong(entries.id, entryIds));
+  return rows.flatMap((entry) => (entry.deleted ? [] : entry.postSnapshot));
 }

@@ -1,7 +1,6 @@
 import { isTag } from '../words/terms';
 import type { MatchRule } from './rules';
 
-const LONGEST_QUERY = 512;
 /** Excluded terms get this much of each query. Those left out are still applied by the matcher. */
 const EXCLUSION_ROOM = 200;
 
@@ -21,10 +20,13 @@ function pack(parts: string[], joiner: string, room: number): string[] {
 }
 
 /** Network queries that together find at least what the rule matches. */
-export function queriesFor({ terms, excludedTerms, matchMode }: MatchRule): string[] {
+export function queriesFor(
+  { terms, excludedTerms, matchMode }: MatchRule,
+  longest: number,
+): string[] {
   const negated = excludedTerms.map((term) => ` -${literal(term)}`);
   const [without = ''] = pack(negated, '', EXCLUSION_ROOM);
-  const room = LONGEST_QUERY - without.length - '()'.length;
+  const room = longest - without.length - '()'.length;
   // A post with all of the terms has the first few, so one query is enough for `all`.
   const groups =
     matchMode === 'all'

@@ -4,6 +4,15 @@ import type { CollectionSettings } from './types';
 export const LONGEST_NAME = 60;
 export const MOST_TERMS = 20;
 
+export const BLANK_SETTINGS: CollectionSettings = {
+  name: '',
+  type: 'smart',
+  terms: [],
+  excludedTerms: [],
+  matchMode: 'any',
+  searchNetwork: false,
+};
+
 export type SettingsProblem = 'noName' | 'longName' | 'noTerms' | 'manyTerms' | 'excludesOwnTerm';
 
 export const tidyName = (name: string) => name.replace(/[\s\0]+/g, ' ').trim();

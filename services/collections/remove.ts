@@ -1,0 +1,46 @@
+import { findCollection, someItemsOf } from '@/db/collections/read';
+import { putCollections, putItems } from '@/db/collections/write';
+import type { Reader } from '@/db/database';
+import { annotationsOf, entriesOf, membershipsOf } from '@/db/diary/read';
+import { deleteEntries } from '@/db/diary/tombstones';
+import type { CollectionItem } from '@/db/schema/collections';
+import { entryIdOf, userStamp } from '@/lib/records';
+import type { AccountContext } from '../context';
+
+const BATCH = 500;
+
+/** Of the posts just taken out, those that the user never touched and no other collection holds. */
+async function unwanted(reader: Reader, items: readonly CollectionItem[]) {
+  const postIds = items.flatMap((item) => (item.matchedTerms.length > 0 ? item.postId : []));
+  const notes = await annotationsOf(reader, postIds.map(entryIdOf));
+  const memberships = await membershipsOf(reader, postIds);
+  const wanted = new Set([
+    ...notes.map((note) => note.diaryEntryId),
+    ...memberships.flatMap((item) => (item.deleted ? [] : entryIdOf(item.postId))),
+  ]);
+  return (await entriesOf(reader, postIds))
+    .filter((entry) => entry.keptAt === null && !wanted.has(entry.id))
+    .map((entry) => entry.postId);
+}
+
+export const deleteCollection = (
+  context: AccountContext,
+  { id, withGathered }: { id: string; withGathered: boolean },
+) =>
+  context.db.write(async (tx) => {
+    const tombstone = <Row extends { updatedAt: number }>(row: Row) => ({
+      ...row,
+      ...userStamp(context, row),
+      deleted: true,
+    });
+    const collection = await findCollection(tx, id);
+    if (!collection) return;
+    await putCollections(tx, [tombstone(collection)]);
+
+    let items: CollectionItem[];
+    do {
+      items = await someItemsOf(tx, id, BATCH);
+      await putItems(tx, items.map(tombstone));
+      if (withGathered) await deleteEntries(tx, context, await unwanted(tx, items));
+    } while (items.length === BATCH);
+  });

@@ -1,0 +1,21 @@
+import { lastAutomaticRun } from '@/db/collections/lastRun';
+import { refreshAll } from '@/services/refresh/refresh';
+import { mayRunAutomatically } from '@/services/usage/budget';
+import { api, fromDatabase, fromService } from './api';
+
+export const { useRefreshMutation, useLastRunQuery, useWithinBudgetQuery } = api.injectEndpoints({
+  endpoints: (build) => ({
+    refresh: build.mutation({ queryFn: fromService((context) => refreshAll(context)) }),
+    lastRun: build.query({
+      queryFn: fromDatabase(lastAutomaticRun.read),
+      providesTags: [lastAutomaticRun.tag],
+    }),
+    withinBudget: build.query({
+      // Neither a new day nor a new budget is a commit, so both are in the cache key instead.
+      queryFn: fromService((context, _key: { day: number; budget: number | null }) =>
+        mayRunAutomatically(context),
+      ),
+      providesTags: ['usage'],
+    }),
+  }),
+});
