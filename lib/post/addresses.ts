@@ -25,3 +25,23 @@ export const repostIntent = (webUrl: string, postId: string) =>
 
 export const messageIntent = (webUrl: string, userId: string, text?: string) =>
   address(webUrl, '/messages/compose', { recipient_id: userId, text });
+
+const LONGEST_READABLE = 60;
+
+/** An address without its scheme, short enough for a line. */
+export function readableLink(url: string): string {
+  const bare = url.replace(/^https?:\/\/(?:www\.)?|\/$/gi, '');
+  return bare.length > LONGEST_READABLE ? `${bare.slice(0, LONGEST_READABLE)}…` : bare;
+}
+
+const POST_LINK = /([\w.:-]+)\/(?:i\/web|\w+)\/status(?:es)?\/(\d{1,19})(?!\d)/gi;
+const OWN_HOST = /^(?:(?:www|mobile|m)\.)?(?:x|twitter)\.com$/;
+
+/** The id in a link to a post, however it was copied. */
+export function postIdIn(text: string, webUrl: string): string | null {
+  for (const [, site = '', id = ''] of text.matchAll(POST_LINK)) {
+    const host = site.toLowerCase();
+    if (OWN_HOST.test(host) || webUrl.endsWith(`//${host}`)) return id;
+  }
+  return null;
+}
