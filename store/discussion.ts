@@ -1,4 +1,5 @@
 import { readDiscussion } from '@/db/discussion/discussion';
+import type { Discussion } from '@/lib/discussion/types';
 import { loadOlderReactions, loadQuotes } from '@/services/discussion/reactions';
 import { loadOlderReplies, loadThread } from '@/services/discussion/thread';
 import { api, fromDatabase, fromService } from './api';
@@ -11,7 +12,7 @@ export const {
   useLoadOlderReactionsMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    discussion: build.query({
+    discussion: build.query<Discussion | null, string>({
       queryFn: fromDatabase(readDiscussion),
       providesTags: (shown, _error, id) => {
         const { ancestors = [], replies = [], reactions = [] } = shown ?? {};

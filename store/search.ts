@@ -1,4 +1,4 @@
-import { readListing, recentSubjects } from '@/db/discussion/listings';
+import { readListing, recentSubjects, type Listing } from '@/db/discussion/listings';
 import { listedId } from '@/lib/post/facts';
 import { forgetSearch, runSearch } from '@/services/discussion/search';
 import { api, fromDatabase, fromService } from './api';
@@ -10,7 +10,7 @@ export const {
   useForgetSearchMutation,
 } = api.injectEndpoints({
   endpoints: (build) => ({
-    searchResults: build.query({
+    searchResults: build.query<Listing | null, string>({
       queryFn: fromDatabase((reader, subject: string) =>
         readListing(reader, { kind: 'search', subject }),
       ),

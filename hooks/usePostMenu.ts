@@ -1,0 +1,44 @@
+import { setStringAsync } from 'expo-clipboard';
+import { Linking } from 'react-native';
+import { permalink } from '@/lib/post/addresses';
+import type { Post } from '@/lib/post/types';
+import { i18n } from '@/locales/i18n';
+import { shareLink } from '@/platform/shareLink';
+import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
+import { useAccount } from './useAccount';
+import { useReactions } from './useReactions';
+
+async function copyLink(url: string) {
+  if (await setStringAsync(url))
+    showToast({ text: i18n.t('discussion.menu.copied'), icon: 'copy' });
+  else showFailure({ kind: 'unexpected' });
+}
+
+/** Unlike an in-app browser, this lets X's own app take the link. */
+const openOutside = (url: string) => Linking.openURL(url);
+
+/** Opens a post's "more" sheet. */
+export function usePostMenu() {
+  const { session, user } = useAccount();
+  const { deletePost } = useReactions();
+
+  return (post: Post) => {
+    const address = permalink(session.config().webUrl, post);
+    const withAddress = (act: (url: string) => Promise<unknown>) => () =>
+      void act(address).catch(showFailure);
+
+    const items: Menu['items'] = [
+      { icon: 'copy', label: i18n.t('discussion.menu.copy'), onPress: withAddress(copyLink) },
+      { icon: 'open', label: i18n.t('discussion.menu.open'), onPress: withAddress(openOutside) },
+    ];
+    if (shareLink) {
+      const label = i18n.t('discussion.menu.share');
+      items.unshift({ icon: 'share-social', label, onPress: withAddress(shareLink) });
+    }
+    if (post.author.id === user.id) {
+      const label = i18n.t('discussion.menu.delete');
+      items.push({ icon: 'trash', label, danger: true, onPress: () => deletePost(post) });
+    }
+    showMenu({ title: i18n.t('discussion.menu.title'), items });
+  };
+}
