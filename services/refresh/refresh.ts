@@ -4,18 +4,32 @@ import { FailureError, failureOf } from '@/lib/failure';
 import { matchTimeline } from '../collections/matchTimeline';
 import type { RunOptions } from '../collections/options';
 import { searchNetwork } from '../collections/searchNetwork';
-import type { AccountContext } from '../context';
+import { perAccount, type AccountContext } from '../context';
 import { refreshFeed } from '../timeline/refresh';
 import { checkMayCall } from './permit';
 
+const fetchesOf = perAccount(() => ({ running: 0 }));
+
+/** The engine loads on first use, after the first screen. Sync shows its own failures in Settings. */
+export const syncQuietly = (context: AccountContext, signal?: AbortSignal) =>
+  import('../sync/sync').then(({ syncNow }) => syncNow(context, { signal })).catch(() => {});
+
+/** Matches posts that came by scrolling or from a gap, unless a refresh is about to. */
+export async function matchBetweenRefreshes(context: AccountContext): Promise<void> {
+  if (fetchesOf(context).running === 0) await matchTimeline(context);
+}
+
 async function fetchTimeline(context: AccountContext, { automatic, signal }: RunOptions) {
+  fetchesOf(context).running += 1;
   try {
     await checkMayCall(context, { automatic, signal });
     const posts = await refreshFeed(context, { feed: 'home', automatic, signal });
     return { newPosts: posts.length, failure: null };
   } catch (error) {
     return { newPosts: 0, failure: failureOf(error) };
-  }
+  } finally {
+ fetchesOf(context).running -= 1;
+ }
 }
 
 /**
@@ -28,6 +42,7 @@ export async function refreshAll(
   options: RunOptions = {},
 ): Promise<RunResult> {
   const timeline = await fetchTimeline(context, options);
+  if (!options.unattended) void syncQuietly(context);
   const matched = await matchTimeline(context, options);
   const search = await searchNetwork(context, options);
   const result = {

@@ -1,6 +1,5 @@
-import { matchTimeline } from '../collections/matchTimeline';
 import { onWake, type AccountContext } from '../context';
-import { refreshAll } from './refresh';
+import { matchBetweenRefreshes, refreshAll } from './refresh';
 
 const TIMED_EVERY_MS = 5 * 60_000;
 /** A glance at another app, or at a permission prompt, is not worth a refresh. */
@@ -25,10 +24,10 @@ export function startRefreshing(context: AccountContext): void {
     online.subscribe(() => {
       if (!online.get()) freshUntil = 0;
     }),
-    // Posts also arrive by scrolling and by filling a gap. One missed here waits for the next refresh.
+    // If this fails, the cursors stay where they are and the next refresh takes the posts.
     context.db.subscribe((changes) => {
       if (foreground.get() && changes.some(({ type, id }) => type === 'timeline' && id === 'home'))
-        matchTimeline(context).catch(() => {});
+        matchBetweenRefreshes(context).catch(() => {});
     }),
   ];
   context.signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
