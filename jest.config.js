@@ -91,11 +91,12 @@ module.exports = {
   projects: [
     onNode('node', {
       testMatch: ['<rootDir>/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/reference/'],
+      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/test/(reference|bundles)/'],
       setupFilesAfterEnv: ['<rootDir>/test/support/jest/hermes.ts'],
     }),
     onPhone('ios'),
     onPhone('android'),
+    onNode('bundles', { testMatch: ['<rootDir>/test/bundles/*.test.ts'] }),
     onNode('reference', { testMatch: ['<rootDir>/test/reference/**/*.test.ts'] }),
   ],
 };
