@@ -170,6 +170,7 @@ CREATE TABLE `listings` (
 CREATE TABLE `conversations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`participantIds` text NOT NULL,
+	`seenAt` text NOT NULL,
 	`lastMessageId` text,
 	`lastMessageAt` integer,
 	`readUpTo` integer DEFAULT 0 NOT NULL,
@@ -190,6 +191,7 @@ CREATE TABLE `messages` (
 	`conversationId` text NOT NULL,
 	`senderId` text NOT NULL,
 	`createdAt` integer NOT NULL,
+	`sentHere` integer DEFAULT false NOT NULL,
 	`entities` text NOT NULL,
 	`media` text NOT NULL,
 	`text` text NOT NULL

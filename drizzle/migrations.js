@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 3132e7716a2e
+  // schema a363b85c1392

@@ -1,4 +1,5 @@
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
+import type { Target } from '@/lib/compose/draft';
 import type { Draft } from '@/lib/compose/types';
 import type { Reader } from '../database';
 import { drafts } from '../schema/compose';
@@ -18,12 +19,12 @@ export const listSubmitted = (reader: Reader): Promise<Draft[]> =>
 /** The reply or message that the user was last writing there. */
 export async function findUnfinished(
   reader: Reader,
-  target: { replyToId: string } | { conversationId: string },
+  { replyToId, conversationId }: Target,
 ): Promise<Draft | null> {
-  const there =
-    'replyToId' in target
-      ? eq(drafts.replyToId, target.replyToId)
-      : eq(drafts.conversationId, target.conversationId);
+  const there = replyToId
+    ? eq(drafts.replyToId, replyToId)
+    : conversationId && eq(drafts.conversationId, conversationId);
+  if (!there) return null;
   const [draft] = await reader
     .select()
     .from(drafts)

@@ -1,4 +1,5 @@
 import { index, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import type { Roster } from '@/lib/messages/roster';
 import type { Entity, Media } from '@/lib/post/types';
 
 /** The network lists only events. Conversations and their unread counts are derived from them. */
@@ -6,8 +7,8 @@ export const conversations = sqliteTable(
   'conversations',
   {
     id: text().primaryKey(),
-    /** Everyone but the user. */
     participantIds: text({ mode: 'json' }).$type<string[]>().notNull(),
+    seenAt: text({ mode: 'json' }).$type<Roster['seenAt']>().notNull(),
     lastMessageId: text(),
     lastMessageAt: integer(),
     /** The network's time of the newest message that the user has seen. */
@@ -27,6 +28,8 @@ export const messages = sqliteTable(
     conversationId: text().notNull(),
     senderId: text().notNull(),
     createdAt: integer().notNull(),
+    /** It left through this device's outbox. */
+    sentHere: integer({ mode: 'boolean' }).notNull().default(false),
     entities: text({ mode: 'json' }).$type<Entity[]>().notNull(),
     media: text({ mode: 'json' }).$type<Media[]>().notNull(),
     text: text().notNull(),

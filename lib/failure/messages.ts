@@ -1,1 +1,2 @@
-export type MessagesFailure = never;
+/** This device has used the inbox's allowance of calls. */
+export type MessagesFailure = { kind: 'inboxResting'; until: number };

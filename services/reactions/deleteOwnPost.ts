@@ -1,3 +1,4 @@
+import { forgetPost } from '@/db/timeline/write';
 import { changeReactions } from '@/db/reactions';
 import { FailureError } from '@/lib/failure';
 import type { Post } from '@/lib/post/types';
@@ -17,4 +18,5 @@ export async function deleteOwnPost(context: AccountContext, post: Pick<Post, 'i
     await mark(null);
     throw error;
   }
+  await context.db.write((tx) => forgetPost(tx, post.id));
 }

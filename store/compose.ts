@@ -1,0 +1,64 @@
+import type { Reader } from '@/db/database';
+import { findEntry } from '@/db/diary/read';
+import { sentWithoutLocation } from '@/db/outbox/posts';
+import { findDraft, listDrafts, listSubmitted } from '@/db/outbox/read';
+import { TYPING } from '@/db/outbox/write';
+import { findPost } from '@/db/posts';
+import { fetchNearbyPlaces } from '@/services/network/search';
+import {
+  discardDraft,
+  enqueueDraft,
+  openDraft,
+  saveDraft,
+  sendQueued,
+} from '@/services/outbox/drafts';
+import { keepPhoto } from '@/services/outbox/photos';
+import { api, fromDatabase, fromService } from './api';
+
+const findParent = async (reader: Reader, id: string) =>
+  (await findPost(reader, id)) ?? (await findEntry(reader, id))?.postSnapshot ?? null;
+
+export const composeApi = api.injectEndpoints({
+  endpoints: (build) => ({
+    // An editor reads its draft once and then owns it, so this is neither tagged nor kept.
+    openDraft: build.query({ queryFn: fromService(openDraft), keepUnusedDataFor: 0 }),
+    draft: build.query({ queryFn: fromDatabase(findDraft), providesTags: ['draft'] }),
+    drafts: build.query({
+      queryFn: fromDatabase(listDrafts),
+      providesTags: [TYPING],
+      keepUnusedDataFor: 0,
+    }),
+    submitted: build.query({ queryFn: fromDatabase(listSubmitted), providesTags: ['draft'] }),
+    replyParent: build.query({ queryFn: fromDatabase(findParent), keepUnusedDataFor: 0 }),
+    draftPhoto: build.query({
+      queryFn: fromService((context, key: string) => context.images.uri(key)),
+    }),
+    locationNotice: build.query({
+      queryFn: fromDatabase(sentWithoutLocation.read),
+      providesTags: [sentWithoutLocation.tag],
+    }),
+
+    saveDraft: build.mutation({ queryFn: fromService(saveDraft) }),
+    discardDraft: build.mutation({ queryFn: fromService(discardDraft) }),
+    enqueueDraft: build.mutation({ queryFn: fromService(enqueueDraft) }),
+    sendQueued: build.mutation({ queryFn: fromService(sendQueued) }),
+    keepDraftPhoto: build.mutation({ queryFn: fromService(keepPhoto) }),
+    findPlaces: build.mutation({ queryFn: fromService(fetchNearbyPlaces) }),
+    dismissLocationNotice: build.mutation({
+      queryFn: fromService(({ db }) => db.write((tx) => sentWithoutLocation.write(tx, null))),
+    }),
+  }),
+});
+
+export const {
+  useOpenDraftQuery,
+  useDraftQuery,
+  useDraftsQuery,
+  useSubmittedQuery,
+  useReplyParentQuery,
+  useDraftPhotoQuery,
+  useLocationNoticeQuery,
+  useKeepDraftPhotoMutation,
+  useFindPlacesMutation,
+  useDismissLocationNoticeMutation,
+} = composeApi;

@@ -1,0 +1,46 @@
+import { inboxCursor } from '@/db/messages/cursor';
+import { listConversations, readHistory } from '@/db/messages/read';
+import { markRead } from '@/db/messages/write';
+import { conversationWith } from '@/services/messages/people';
+import { loadEarlierMessages, pollMessages, refreshMessages } from '@/services/messages/refresh';
+import { api, fromDatabase, fromService } from './api';
+
+export const {
+  useConversationsQuery,
+  useMessageHistoryQuery,
+  useInboxCursorQuery,
+  useMarkConversationReadMutation,
+  useRefreshMessagesMutation,
+  usePollMessagesMutation,
+  useLoadEarlierMessagesMutation,
+  useStartConversationMutation,
+} = api.injectEndpoints({
+  endpoints: (build) => ({
+    conversations: build.query({
+      queryFn: fromDatabase(listConversations),
+      providesTags: ['conversation'],
+    }),
+    messageHistory: build.query({
+      queryFn: fromService(({ db, user }, page: { id: string; limit: number }) =>
+        db.read((reader) => readHistory(reader, { ...page, userId: user.id })),
+      ),
+      providesTags: ['conversation'],
+    }),
+    inboxCursor: build.query({
+      queryFn: fromDatabase(inboxCursor.read),
+      providesTags: [inboxCursor.tag],
+    }),
+
+    markConversationRead: build.mutation({
+      queryFn: fromService(({ db, user }, { id, upTo }: { id: string; upTo: number }) =>
+        db.write((tx) => markRead(tx, user.id, id, upTo)),
+      ),
+    }),
+    refreshMessages: build.mutation({
+      queryFn: fromService((context) => refreshMessages(context)),
+    }),
+    pollMessages: build.mutation({ queryFn: fromService(pollMessages) }),
+    loadEarlierMessages: build.mutation({ queryFn: fromService(loadEarlierMessages) }),
+    startConversation: build.mutation({ queryFn: fromService(conversationWith) }),
+  }),
+});
