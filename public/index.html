@@ -6,8 +6,7 @@
       name="viewport"
       content="width=device-width, initial-scale=1, viewport-fit=cover, interactive-widget=resizes-content"
     />
-    <meta name="theme-color" content="#F8FAFC" media="(prefers-color-scheme: light)" />
-    <meta name="theme-color" content="#0F172A" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#F8FAFC" />
     <title>%WEB_TITLE%</title>
     <link rel="manifest" href="/manifest.webmanifest" />
     <link rel="icon" href="/icons/favicon.png" />
@@ -19,10 +18,12 @@
       }
       body {
         overflow: hidden;
+      }
+      html {
         background: #f8fafc;
       }
       @media (prefers-color-scheme: dark) {
-        body {
+        html {
           background: #0f172a;
         }
       }

@@ -1,5 +1,7 @@
 const { testEnvironment } = require('jest-expo/jest-preset');
-const { require: requireTypeScript } = require('tsx/cjs/api');
+const { register } = require('tsx/cjs/api');
+
+const typeScript = register({ namespace: 'host' });
 
 /** React Native's test environment, with a way out to the machine that the phone talks to. */
 module.exports = class PhoneEnvironment extends require(testEnvironment) {
@@ -11,7 +13,9 @@ module.exports = class PhoneEnvironment extends require(testEnvironment) {
     this.global.host = {
       fetch,
       AbortController,
-      require: (name) => requireTypeScript(name, __filename),
+      require,
+      startServers: (options) =>
+        typeScript.require('../servers.ts', __filename).startServers(options),
     };
     for (const name of ['setTimeout', 'setInterval']) {
       this.global[name] = (...args) => {

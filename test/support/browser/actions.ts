@@ -1,0 +1,34 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { LOGINS } from '@/dev/network';
+
+/** Goes from Welcome through the network's sign-in page to the Timeline. */
+export async function signIn(page: Page, login: keyof typeof LOGINS = 'full') {
+  await page.goto('/');
+  await page.getByRole('button', { name: 'Connect account' }).click();
+  await page.getByRole('button', { name: LOGINS[login].label }).click();
+  await expect(page).toHaveURL('/timeline');
+}
+
+/** The visible cards that hold this text, or all of them. */
+export const card = (page: Page, text?: string | RegExp) =>
+  page.getByTestId('listed-post').filter({ hasText: text, visible: true });
+
+export async function swipe(row: Locator, direction: 'left' | 'right') {
+  const { mouse } = row.page();
+  const { width } = await row.boundingBox();
+  const [from, to] = direction === 'right' ? [0.2, 0.85] : [0.8, 0.15];
+  // Hovering waits until the row is in view, at rest and uncovered.
+  await row.hover({ position: { x: width * from, y: 12 } });
+  const { x, y } = await row.boundingBox();
+  await mouse.down();
+  await mouse.move(x + width * to, y + 12, { steps: 6 });
+  await mouse.up();
+}
+
+/** Cuts the connection once the app has installed itself, so that the page can still reload. */
+export async function goOffline(page: Page) {
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  await page.context().setOffline(true);
+}
+
+export const goOnline = (page: Page) => page.context().setOffline(false);

@@ -1,0 +1,36 @@
+import { cacheFile } from './fileSystem';
+import { createPermission } from './permission';
+
+export const cameraPermission = createPermission();
+
+let chosen;
+beforeEach(() => void (chosen = []));
+
+/** The encoded pictures that the user picks or takes next. With none, the user cancels. */
+export const choosePhotos = (...photos) => void (chosen = photos);
+
+async function toAsset(bytes) {
+  const { format, autoOrient } = await host.require('sharp')(bytes).metadata();
+  const { uri, name, size } = cacheFile(bytes, format);
+  return {
+    type: 'image',
+    uri,
+    fileName: name,
+    fileSize: size,
+    mimeType: `image/${format}`,
+    ...autoOrient,
+  };
+}
+
+export async function launchImageLibraryAsync() {
+  const assets = await Promise.all(chosen.splice(0).map(toAsset));
+  return assets.length > 0 ? { canceled: false, assets } : { canceled: true, assets: null };
+}
+
+export async function launchCameraAsync() {
+  if (cameraPermission.status !== 'granted') throw new Error('Missing camera permission');
+  return launchImageLibraryAsync();
+}
+
+export const getCameraPermissionsAsync = cameraPermission.get;
+export const requestCameraPermissionsAsync = cameraPermission.request;
