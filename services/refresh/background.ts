@@ -22,12 +22,17 @@ export async function refreshInBackground(
   context: AccountContext,
   { notifier, signal }: { notifier: Notifier; signal: AbortSignal },
 ): Promise<boolean> {
-  const result = await refreshAll(context, { automatic: true, unattended: true, signal }).catch(() => null);
+  const result = await refreshAll(context, { automatic: true, unattended: true, signal }).catch(
+    () => null,
+  );
   await announceGathered(context, notifier);
   if (!signal.aborted) {
     // Sync may be queued behind a cycle that began in the foreground and does not heed this signal.
     const outOfTime = new Promise((resolve) => signal.addEventListener('abort', resolve));
-    await Promise.race([Promise.allSettled([syncQuietly(context, signal), copyPictures(context, signal)]), outOfTime]);
+    await Promise.race([
+      Promise.allSettled([syncQuietly(context, signal), copyPictures(context, signal)]),
+      outOfTime,
+    ]);
   }
   return result?.failure === null;
 }

@@ -28,8 +28,8 @@ async function fetchTimeline(context: AccountContext, { automatic, signal }: Run
   } catch (error) {
     return { newPosts: 0, failure: failureOf(error) };
   } finally {
- fetchesOf(context).running -= 1;
- }
+    fetchesOf(context).running -= 1;
+  }
 }
 
 /**
