@@ -25,7 +25,8 @@ const QUOTED_OR_BARE = /["“”„«「]([^"“”„«»「」]*)["“”»」
 /** Quotes keep a phrase whole. Outside them, commas and line ends part terms, and tags stand alone. */
 function split(input: string): string[] {
   const text = input
-    .normalize('NFKC')
+    // NFKC would take apart a common Thai and Lao vowel, and the network would not know the word.
+    .replace(/[^\u0e33\u0eb3]+/g, (run) => run.normalize('NFKC'))
     .toLowerCase()
     .replace(/(^|[\s,;"“])#[# ]*/g, '$1#');
   return [...text.matchAll(QUOTED_OR_BARE)]
