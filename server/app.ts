@@ -13,6 +13,7 @@ import { answerError } from './errors';
 import { securityHeaders } from './headers';
 import { loggerOptions, type LogStream } from './logging';
 import { passThroughRoutes } from './network/passThrough';
+import { readLaterRoutes } from './readLater/routes';
 import type { Settings } from './settings';
 import { openStore } from './store';
 import { syncRoutes } from './sync';
@@ -66,6 +67,7 @@ export async function buildApp(
     await api.register(async (signedIn) => {
       requireSession(signedIn, backend);
       await signedIn.register(passThroughRoutes, backend);
+      await signedIn.register(readLaterRoutes, backend);
       await signedIn.register(syncRoutes, backend);
     });
   });

@@ -4,4 +4,6 @@ export type ReadLaterParams = {
   ReadLater: undefined;
 };
 
-export const readLaterRoutes: Routes<ReadLaterParams> = {};
+export const readLaterRoutes: Routes<ReadLaterParams> = {
+  ReadLater: { path: 'settings/read-later', load: () => import('./ReadLaterScreen') },
+};

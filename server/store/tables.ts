@@ -1,4 +1,5 @@
 import type { Client } from '@/protocol/auth';
+import type { ReadLaterKind } from '@/protocol/readLater';
 import type { SyncTables } from '../sync/tables';
 
 /** Times are milliseconds since 1970. */
@@ -25,5 +26,15 @@ export interface Tables extends SyncTables {
     token_hash: string;
     refresh_hash: string;
     refreshed_at: number;
+  };
+  /** `credential` is sealed, and holds the address as well as the token. */
+  read_later_accounts: {
+    handle: string;
+    account_id: string;
+    address_hash: string;
+    kind: ReadLaterKind;
+    host: string;
+    credential: string;
+    connected_at: number;
   };
 }

@@ -1,6 +1,8 @@
-import { clearCaches } from '@/db/caches';
-import { openDatabase } from '@/db/database';
+import { openDatabase, type Transaction } from '@/db/database';
+import { clearMessages } from '@/db/messages/write';
+import { clearTimelines } from '@/db/timeline/write';
 import type { AccountContext } from '../context';
+import { forgetReadLater } from '../readLater/handles';
 import { createSession, type Credentials } from '../session/session';
 import { deviceIdOf, rememberAccount } from './remembered';
 import type { Device } from './types';
@@ -13,6 +15,12 @@ async function openNamed(device: Device, name: string) {
     await connection.close();
     throw error;
   });
+}
+
+/** Removes what was read from the network. What the user kept or wrote stays. */
+async function clearCaches(tx: Transaction) {
+  await clearTimelines(tx);
+  await clearMessages(tx);
 }
 
 /** Each account has a database and an image folder of its own, so no other account can see them. */
@@ -57,6 +65,7 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
       // A full disk must not keep anyone signed in.
       if (remove === 'caches') await db.write(clearCaches).catch(() => {});
       await db.close();
+      if (remove !== 'nothing') await forgetReadLater(context, device.secrets);
       if (remove !== 'everything') return;
       await device.deleteDatabase(databaseName);
       await images.removeAll();

@@ -1,9 +1,11 @@
 import type { Migration } from 'kysely';
 import { syncMigration } from '../../sync/migration';
 import { accountsMigration } from './accounts';
+import { readLaterMigration } from './readLater';
 
 /** Applied at start, in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {
   '001-accounts': accountsMigration,
   '002-sync': syncMigration,
+  '003-read-later': readLaterMigration,
 };

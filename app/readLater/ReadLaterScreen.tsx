@@ -1,0 +1,50 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConnectedAccounts } from '@/components/readLater/ConnectedAccounts';
+import { ConnectForm } from '@/components/readLater/ConnectForm';
+import { Banner } from '@/components/ui/Banner';
+import { Body } from '@/components/ui/Body';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useOnline } from '@/hooks/useAccount';
+import { describeFailure } from '@/locales/failures';
+import { secrets } from '@/platform/secrets';
+import {
+  useConnectReadLaterMutation,
+  useReadLaterAccountsQuery,
+  useRefreshReadLaterMutation,
+  useRemoveReadLaterMutation,
+} from '@/store/readLater';
+
+export default function ReadLaterScreen() {
+  const { t } = useTranslation();
+  const online = useOnline();
+  const query = useReadLaterAccountsQuery(secrets);
+  const [refresh, { error }] = useRefreshReadLaterMutation();
+  const [connect] = useConnectReadLaterMutation();
+  const [remove] = useRemoveReadLaterMutation();
+
+  useEffect(() => {
+    if (online) void refresh(secrets);
+  }, [online, refresh]);
+
+  const retry = { label: t('common.retry'), onPress: () => void refresh(secrets) };
+  return (
+    <Screen title={t('readLater.title')} subtitle={t('readLater.subtitle')}>
+      <Body>
+        {online && error && (
+          <Banner icon="alert-circle" tint="warn" text={describeFailure(error)} action={retry} />
+        )}
+        <Loaded query={query}>
+          {(accounts) => (
+            <ConnectedAccounts
+              accounts={accounts}
+              onRemove={(handle) => remove({ secrets, handle }).unwrap()}
+            />
+          )}
+        </Loaded>
+        <ConnectForm onConnect={(form) => connect({ secrets, form }).unwrap()} />
+      </Body>
+    </Screen>
+  );
+}
