@@ -1,13 +1,15 @@
 /** The year of the first post ever made: no imported entry is older. */
 const FIRST_YEAR = 2006;
 
-/** The same local date in each earlier year, newest first. A 29 February falls to the 28th. */
+const midnight = (year: number, date: Date) =>
+  new Date(year, date.getMonth(), date.getDate()).getTime();
+
+/** The same local date in each earlier year. In a year without one, 29 February falls to the 28th. */
 export function anniversariesOf(day: number): [from: number, until: number][] {
-  const date = new Date(day);
-  const midnight = (year: number, days: number) =>
-    new Date(year, date.getMonth(), date.getDate() + days).getTime();
-  return Array.from({ length: date.getFullYear() - FIRST_YEAR }, (_, ago) => {
-    const year = date.getFullYear() - ago - 1;
-    return [midnight(year, 0), midnight(year, 1)];
-  });
+  const today = new Date(day);
+  const tomorrow = new Date(today.getFullYear(), today.getMonth(), today.getDate() + 1);
+  return Array.from({ length: today.getFullYear() - FIRST_YEAR }, (_, years) => [
+    midnight(FIRST_YEAR + years, today),
+    midnight(FIRST_YEAR + years + tomorrow.getFullYear() - today.getFullYear(), tomorrow),
+  ]);
 }

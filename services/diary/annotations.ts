@@ -65,26 +65,15 @@ export function saveNote(context: AccountContext, { postId, annotationId, body }
   });
 }
 
-interface Photo {
-  postId: string;
-  bytes: Uint8Array;
-  /** The annotation whose photo this one replaces. Its caption stays. */
-  replaces?: string;
-}
-
-export async function savePhoto(context: AccountContext, { postId, bytes, replaces }: Photo) {
+export async function savePhoto(
+  context: AccountContext,
+  photo: { postId: string; bytes: Uint8Array },
+) {
   const imageSyncKey = context.newId();
   try {
-    await context.images.write(imageSyncKey, bytes);
+    await context.images.write(imageSyncKey, photo.bytes);
     await context.db.write(async (tx) => {
-      const replaced = replaces ? await findAnnotation(tx, replaces) : null;
-      await annotate(
-        tx,
-        context,
-        postId,
-        [{ body: replaced?.body ?? null, imageSyncKey }],
-        replaced,
-      );
+      await annotate(tx, context, photo.postId, [{ body: null, imageSyncKey }], null);
       await markStored(tx, [imageSyncKey]);
     });
   } catch (error) {
