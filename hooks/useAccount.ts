@@ -9,7 +9,7 @@ export const OpenAccount = createContext<AccountContext | null>(null);
 /** Set while the diary is read after a lost session: it leads back to Welcome. */
 export const ReturnToWelcome = createContext<(() => void) | null>(null);
 
-function provided<T>(value: T | null): T {
+export function provided<T>(value: T | null): T {
   if (!value) throw new Error('Rendered outside its provider');
   return value;
 }

@@ -10,3 +10,5 @@ export function dressWindow(theme: Preferences['theme'], background: string): vo
   root.style.backgroundColor = background;
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
 }
+
+export const textFlow = (direction: 'ltr' | 'rtl') => ({ writingDirection: direction });

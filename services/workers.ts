@@ -1,5 +1,6 @@
 import type { AccountContext } from './context';
-import { startPictureCopying } from './diary/worker';
+import { startDiaryUpkeep } from './diary/worker';
+import { startMessagePolling } from './messages/worker';
 import { startOutbox } from './outbox/worker';
 import { startRefreshing } from './refresh/worker';
 import { startSyncing } from './sync/worker';
@@ -8,6 +9,7 @@ import { startSyncing } from './sync/worker';
 export function startWorkers(context: AccountContext): void {
   startRefreshing(context);
   startOutbox(context);
-  startPictureCopying(context);
+  startMessagePolling(context);
+  startDiaryUpkeep(context);
   startSyncing(context);
 }

@@ -12,6 +12,8 @@ import type { AccountContext } from '@/services/context';
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),
   tagTypes: TOPICS,
+  // By default one slow request would hold back every refresh.
+  invalidationBehavior: 'immediately',
   endpoints: () => ({}),
 });
 

@@ -5,6 +5,8 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 import type { Database } from '@/db/database';
 import { createObservable } from '@/lib/observable';
 import type { Accounts } from '@/services/accounts/types';
+import { perAccount } from '@/services/context';
+import { startWorkers } from '@/services/workers';
 import { api } from './api';
 import { filterSlice } from './filter';
 import { preferencesSlice } from './preferences';
@@ -53,3 +55,6 @@ export function followDatabase(store: Store, db: Database): () => void {
     store.dispatch(api.util.resetApiState());
   };
 }
+
+/** Starts refreshing, sending and syncing, once an account. */
+export const startAccountWork = perAccount(startWorkers);

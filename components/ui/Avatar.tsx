@@ -1,4 +1,5 @@
 import { View } from 'react-native';
+import { pictureUrl } from '@/lib/post/pictures';
 import { Icon } from './Icon';
 import { Picture } from './Picture';
 
@@ -17,7 +18,7 @@ export function Avatar({
   size?: keyof typeof SIZES;
 }) {
   const { frame, icon } = SIZES[size];
-  if (uri) return <Picture uri={uri} className={`bg-control ${frame}`} />;
+  if (uri) return <Picture uri={pictureUrl(uri, 'small')} className={`bg-control ${frame}`} />;
   return (
     <View className={`items-center justify-center bg-control ${frame}`}>
       <Icon name="person" size={icon} />

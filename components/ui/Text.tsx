@@ -1,4 +1,5 @@
 import { Text as NativeText, type TextProps } from 'react-native';
+import { textFlow } from '@/platform/window';
 import { TONES, type Tone } from './tones';
 
 const VARIANTS = {
@@ -20,8 +21,22 @@ const VARIANTS = {
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
+  /** For a text that runs its own way, whatever the layout's. */
+  direction?: 'ltr' | 'rtl';
 }
 
-export function Text({ variant = 'body', tone = 'ink', className = '', ...rest }: Props) {
-  return <NativeText {...rest} className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} />;
+export function Text({
+  variant = 'body',
+  tone = 'ink',
+  direction,
+  className = '',
+  ...rest
+}: Props) {
+  return (
+    <NativeText
+      style={direction && textFlow(direction)}
+      {...rest}
+      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
+    />
+  );
 }

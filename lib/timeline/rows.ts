@@ -70,3 +70,12 @@ export function nearestRow(rows: readonly Row[], id: string): Row | undefined {
   const ids = rows.filter(isPostRow);
   return newestOf(ids.filter((other) => compareIds(other, id) < 0)) ?? oldestOf(ids);
 }
+
+/** Where a list opens: at the oldest of `unread` that it shows, or else at the reader's place. */
+export function openingOf(rows: readonly Row[], place: Place | null, unread: ReadonlySet<string>) {
+  const oldestUnread =
+    unread.size > 0 ? oldestOf(rows.filter((row) => unread.has(row))) : undefined;
+  const row = oldestUnread ?? (place && nearestRow(rows, place.id));
+  if (!row) return undefined;
+  return { index: rows.indexOf(row), offset: row === place?.id ? place.offset : 0 };
+}

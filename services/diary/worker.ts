@@ -36,7 +36,7 @@ function chore({ signal }: AccountContext, job: () => Promise<number | null>) {
 }
 
 /** The diary's upkeep: it copies pictures, frees unused ones and keeps the search index current. */
-export function startPictureCopying(context: AccountContext): void {
+export function startDiaryUpkeep(context: AccountContext): void {
   const { db, now, online } = context;
   let woke = true;
   let behind = false;

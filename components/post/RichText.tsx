@@ -1,0 +1,36 @@
+import type { ComponentProps } from 'react';
+import { Text as Span } from 'react-native';
+import { usePostActions } from '@/hooks/usePostActions';
+import { directionOf, spansOf } from '@/lib/post/spans';
+import type { Entity, TextRange } from '@/lib/post/types';
+import { Text } from '../ui/Text';
+
+interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
+  text: string;
+  entities?: readonly Entity[];
+  highlights?: readonly TextRange[];
+}
+
+/** What a person wrote, in its own direction, with its entities linked and its matches marked. */
+export function RichText({ text, entities = [], highlights = [], ...rest }: Props) {
+  const { follow } = usePostActions();
+  return (
+    <Text {...rest} direction={directionOf(text)}>
+      {spansOf(text, entities, highlights).map(({ start, end, entity, highlighted }, index) =>
+        entity || highlighted ? (
+          <Span
+            key={index}
+            role={entity && 'link'}
+            testID={highlighted ? 'highlight' : undefined}
+            onPress={entity && (() => follow(entity))}
+            className={`${highlighted ? 'rounded bg-warn-soft text-warn' : 'text-accent-ink'} ${entity?.kind === 'link' ? 'font-bold' : 'font-black'}`}
+          >
+            {text.slice(start, end)}
+          </Span>
+        ) : (
+          text.slice(start, end)
+        ),
+      )}
+    </Text>
+  );
+}
