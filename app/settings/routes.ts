@@ -5,4 +5,7 @@ export type SettingsParams = {
   Appearance: undefined;
 };
 
-export const settingsRoutes: Routes<SettingsParams> = {};
+export const settingsRoutes: Routes<SettingsParams> = {
+  Settings: { path: 'settings', load: () => import('./SettingsScreen') },
+  Appearance: { path: 'settings/appearance', load: () => import('./AppearanceScreen') },
+};

@@ -4,4 +4,6 @@ export type TimelineParams = {
   Timeline: undefined;
 };
 
-export const timelineRoutes: Routes<TimelineParams> = {};
+export const timelineRoutes: Routes<TimelineParams> = {
+  Timeline: { path: 'timeline', load: () => import('./TimelineScreen') },
+};

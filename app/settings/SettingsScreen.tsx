@@ -1,0 +1,63 @@
+import { useTranslation } from 'react-i18next';
+import { LockRow } from '@/components/lock/LockRow';
+import { AccountCard } from '@/components/settings/AccountCard';
+import { SyncRows } from '@/components/sync/SyncRows';
+import { Body } from '@/components/ui/Body';
+import { Row } from '@/components/ui/Row';
+import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
+import { UsageRow } from '@/components/usage/UsageRow';
+import { useGo } from '@/hooks/useGo';
+import { useWide } from '@/hooks/useLayout';
+import { usePreferences } from '@/hooks/usePreferences';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [{ backgroundRefresh }] = usePreferences();
+  return (
+    <Screen
+      title={t('common.tabs.Settings')}
+      subtitle={t('settings.subtitle')}
+      leading={useWide() ? 'none' : 'back'}
+    >
+      <Body>
+        <AccountCard />
+        <Section title={t('settings.sections.sync')}>
+          <SyncRows />
+        </Section>
+        <Section title={t('settings.sections.diary')}>
+          <Row
+            icon="archive"
+            label={t('settings.transfer.label')}
+            hint={t('settings.transfer.hint')}
+            onPress={() => go('Transfer')}
+          />
+          <LockRow />
+        </Section>
+        <Section title={t('settings.sections.reading')}>
+          <Row
+            icon="color-palette"
+            label={t('settings.appearance.title')}
+            hint={t('settings.appearance.hint')}
+            onPress={() => go('Appearance')}
+          />
+          <Row
+            icon="time"
+            label={t('settings.background.label')}
+            hint={t(backgroundRefresh ? 'settings.background.on' : 'settings.background.off')}
+            onPress={() => go('BackgroundRefresh')}
+          />
+          <Row
+            icon="glasses"
+            label={t('settings.readLater.label')}
+            hint={t('settings.readLater.hint')}
+            onPress={() => go('ReadLater')}
+          />
+          <UsageRow />
+        </Section>
+        <Section title={t('settings.sections.account')}></Section>
+      </Body>
+    </Screen>
+  );
+}

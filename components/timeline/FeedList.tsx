@@ -1,0 +1,126 @@
+import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native';
+import { useEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import type { FeedView } from '@/db/timeline/read';
+import { useAccount } from '@/hooks/useAccount';
+import { useReading } from '@/hooks/useFeed';
+import { useOnScreen, useOpenBeside } from '@/hooks/usePanes';
+import type { Observable } from '@/lib/observable';
+import type { TimelineFilter } from '@/lib/timeline/filter';
+import { gapIdOf, openingOf, rowKind, type Feed, type Row } from '@/lib/timeline/rows';
+import { primeAround, useLoadOlderMutation } from '@/store/timeline';
+import { List } from '../ui/List';
+import { Text } from '../ui/Text';
+import { FeedEnd } from './FeedEnd';
+import { GapRow } from './GapRow';
+import { NewPostsPill } from './NewPostsPill';
+import { PostRow } from './PostRow';
+import { useFeedKeys } from './useFeedKeys';
+import { usePlaceKeeping } from './usePlaceKeeping';
+import { useReadMarking } from './useReadMarking';
+
+/** Cards are loaded this many at a time, a few blocks ahead of the scroll. */
+const BLOCK = 20;
+
+const keyOf = (row: Row) => row;
+
+interface Props {
+  feed: Feed;
+  filter: TimelineFilter;
+  view: FeedView;
+  unread: Observable<ReadonlySet<string>>;
+  openAtUnread: boolean;
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+export function FeedList({
+  feed,
+  filter,
+  view: { rows, hasOlder },
+  unread,
+  openAtUnread,
+  ...refresh
+}: Props) {
+  const context = useAccount();
+  const reading = useReading(feed);
+  const list = useRef<LegendListRef>(null);
+  const onScreen = useOnScreen();
+  const [opening] = useState(() =>
+    openingOf(rows, reading.place(), openAtUnread ? unread.get() : new Set()),
+  );
+  const [loadOlder, older] = useLoadOlderMutation();
+  const cursor = useFeedKeys(list, rows, onScreen);
+  const openId = useOpenBeside('Post')?.id;
+  const selected = cursor ?? openId;
+  const placeKeeping = usePlaceKeeping(reading, list);
+  const readMarking = useReadMarking(reading, unread, onScreen);
+
+  const loadAhead = ({ index }: { index: number }) =>
+    void primeAround(context, rows, Math.round(index / BLOCK) * BLOCK, 2 * BLOCK);
+  useEffect(() => {
+    void primeAround(context, rows, list.current?.getState().start ?? 0, BLOCK);
+  }, [context, rows]);
+
+  const jumpTo = (key: string) =>
+    void list.current?.scrollToKey({ key, viewOffset: 8, animated: false });
+
+  // Each page is billed, so only a scroll to the old end loads one unasked.
+  function onEndReached() {
+    const inTimeOrder = filter.groupBy === 'none' && !filter.oldestFirst;
+    if (inTimeOrder && hasOlder && !older.isLoading && list.current?.getState().scroll)
+      void loadOlder(feed);
+  }
+
+  function renderRow({ item: row, type }: LegendListRenderItemProps<Row>) {
+    if (type === 'gap') return <GapRow key={row} feed={feed} untilId={gapIdOf(row)} />;
+    if (type === 'post') return <PostRow id={row} unreadIds={unread} selected={row === selected} />;
+    return (
+      <Text
+        role="heading"
+        aria-level={2}
+        variant="name"
+        tone="accent"
+        className="self-start px-3 pb-2 pt-3"
+      >
+        {row}
+      </Text>
+    );
+  }
+
+  const end = (
+    <FeedEnd
+      hasOlder={hasOlder}
+      loading={older.isLoading}
+      error={older.error}
+      onLoad={() => void loadOlder(feed)}
+    />
+  );
+  return (
+    <View className="flex-1">
+      <List
+        ref={list}
+        testID="feed"
+        underMainButton
+        data={rows}
+        extraData={selected}
+        keyExtractor={keyOf}
+        getItemType={rowKind}
+        renderItem={renderRow}
+        maintainVisibleContentPosition
+        initialScrollIndex={opening && { index: opening.index, viewOffset: opening.offset }}
+        onFirstVisibleItemChanged={loadAhead}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={3}
+        ListHeaderComponent={filter.oldestFirst ? end : null}
+        ListFooterComponent={filter.oldestFirst ? null : end}
+        {...refresh}
+        {...placeKeeping}
+        {...readMarking}
+      />
+      <View pointerEvents="box-none" className="absolute inset-x-3 top-2 items-center gap-2">
+        <NewPostsPill feed={feed} oldestFirst={filter.oldestFirst} onJump={jumpTo} />
+      </View>
+    </View>
+  );
+}

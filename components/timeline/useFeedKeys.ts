@@ -1,0 +1,50 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { useState, type RefObject } from 'react';
+import { useAccount } from '@/hooks/useAccount';
+import { useKeys } from '@/hooks/useKeys';
+import { usePostActions } from '@/hooks/usePostActions';
+import type { Post } from '@/lib/post/types';
+import { isPostRow, type Row } from '@/lib/timeline/rows';
+import { cachedPosts } from '@/store/posts';
+
+/** j and k move a cursor, r replies and a archives. Returns the row under the cursor. */
+export function useFeedKeys(
+  list: RefObject<LegendListRef | null>,
+  rows: readonly Row[],
+  enabled: boolean,
+) {
+  const context = useAccount();
+  const actions = usePostActions();
+  const [cursor, setCursor] = useState<Row>();
+
+  /** Moves the cursor. One that was scrolled out of view starts again at the first post in it. */
+  function move(step: number) {
+    const { start = 0, end = 0 } = list.current?.getState() ?? {};
+    const visible = rows.slice(start, end + 1).filter(isPostRow);
+    const posts = rows.filter(isPostRow);
+    const next =
+      cursor && visible.includes(cursor)
+        ? (posts[posts.indexOf(cursor) + step] ?? cursor)
+        : visible[0];
+    setCursor(next);
+    if (next && step !== 0)
+      void list.current?.scrollToKey({ key: next, viewOffset: 8, animated: false });
+    return next;
+  }
+
+  function act(action: (post: Post) => unknown) {
+    const post = cachedPosts(context).get(move(0) ?? '');
+    if (post) action(post);
+  }
+
+  useKeys(
+    {
+      j: () => move(1),
+      k: () => move(-1),
+      r: () => act(actions.reply),
+      a: () => act(actions.archive),
+    },
+    enabled,
+  );
+  return cursor;
+}

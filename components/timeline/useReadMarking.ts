@@ -1,0 +1,36 @@
+import type { OnViewableItemsChanged } from '@legendapp/list/react-native';
+import { useEffect, useRef } from 'react';
+import type { Observable } from '@/lib/observable';
+import type { Row } from '@/lib/timeline/rows';
+import type { Reading } from '@/services/timeline/reading';
+
+const viewabilityConfig = { itemVisiblePercentThreshold: 50, minimumViewTime: 1000 };
+
+/** List props that mark a post read once half of it has been in the user's view for a second. */
+export function useReadMarking(
+  reading: Reading,
+  unread: Observable<ReadonlySet<string>>,
+  onScreen: boolean,
+) {
+  const viewed = useRef<Row[]>([]);
+  const mark = useRef<(() => void) | null>(null);
+
+  // The list also reports rows while it is covered. Their second starts again when it is back.
+  useEffect(() => {
+    if (!onScreen) return;
+    const timer = setTimeout(() => {
+      mark.current = () => reading.markRead(viewed.current.filter((row) => unread.get().has(row)));
+      mark.current();
+    }, viewabilityConfig.minimumViewTime);
+    return () => {
+      clearTimeout(timer);
+      mark.current = null;
+    };
+  }, [onScreen, reading, unread]);
+
+  const onViewableItemsChanged: OnViewableItemsChanged<Row> = ({ viewableItems }) => {
+    viewed.current = viewableItems.map(({ item }) => item);
+    mark.current?.();
+  };
+  return { viewabilityConfig, onViewableItemsChanged };
+}
