@@ -8,6 +8,7 @@ import { servePages } from './pages/routes';
 import { servePictures } from './pictures/routes';
 import type { RouteName } from './routeNames';
 import { fillSampleWorld } from './sample';
+import { addArrivals } from './sample/arrivals';
 import { createServer } from './server';
 import { watchTraffic } from './traffic';
 import { createLogins, LOGINS } from './world/logins';
@@ -59,6 +60,12 @@ export async function startNetwork(options: NetworkOptions = {}) {
   const faults = createFaults();
   const limiter = createLimiter(now, rateLimits);
   const log = watchTraffic(app, world, faults);
+  if (options.arrivals ?? true) {
+    app.addHook('onRequest', (_request, _reply, done) => {
+      if (addArrivals(world, seed) > 0) save();
+      done();
+    });
+  }
   app.addHook('onSend', (request, _reply, _payload, done) => {
     if (request.method !== 'GET') save();
     done();

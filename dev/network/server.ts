@@ -1,5 +1,6 @@
 import formbody from '@fastify/formbody';
 import multipart from '@fastify/multipart';
+import files from '@fastify/static';
 import Fastify, { type FastifyError } from 'fastify';
 import { plainProblem, Refusal } from './api/problems';
 
@@ -9,6 +10,7 @@ const BODY_LIMIT = 32 * 1024 * 1024;
 /** A server that reads forms and uploads, and words its errors as X does. */
 export async function createServer() {
   const app = Fastify({ bodyLimit: BODY_LIMIT, forceCloseConnections: true });
+  await app.register(files, { serve: false });
   await app.register(formbody);
   await app.register(multipart, { attachFieldsToBody: 'keyValues' });
 

@@ -6,6 +6,7 @@ import { named } from '../routeNames';
 import type { World } from '../world/types';
 import { drawAvatar } from './avatars';
 import { drawScene } from './scenes';
+import { VIDEO } from './urls';
 
 type Sizes = Record<string, number | undefined>;
 type Get = { Params: Query; Querystring: Query };
@@ -65,6 +66,8 @@ export function servePictures(app: FastifyInstance, world: World) {
       return send(reply, media.upload?.bytes ?? drawScene({ ...media, ...size }), size, extension);
     });
   }
+
+  app.get(VIDEO.path, named('video'), (_request, reply) => reply.sendFile('tide.mp4', __dirname));
 
   app.get<Get>('/profile_images/:id/:file', named('avatar'), ({ params }, reply) => {
     const user = world.users.get(params.id ?? '');

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { compareIds, timeOfId } from '../../../lib/post/ids';
 import { addUser } from './logins';
 import { addMedia, mediaOf, type NewMedia } from './media';
@@ -39,7 +40,8 @@ const permalink = (author: User, id: string) => `https://x.com/${author.handle}/
 function attach(world: World, { photos = [], video, mediaIds = [] }: NewPost) {
   const wanted: NewMedia[] =
     typeof photos === 'number' ? Array.from({ length: photos }, () => ({})) : [...photos];
-  if (video) wanted.push({ type: 'video', scene: 'sea', ...(video === true ? {} : video) });
+  if (video)
+    wanted.push({ type: 'video', scene: 'sea', seed: 'tide', ...(video === true ? {} : video) });
   return [...mediaOf(world, { mediaIds }), ...wanted.map((item) => addMedia(world, item))];
 }
 
@@ -98,11 +100,11 @@ export function addPost(world: World, input: NewPost = {}): Post {
 }
 
 /** Makes a new version with an id of its own. Lists then hold only that one. */
-export function editPost(world: World, ref: PostRef, text: string): Post {
+export function editPost(world: World, ref: PostRef, text: string, at = world.now()): Post {
   const old = getPost(world, ref);
   const { authorId: author, quoteId: quote, placeId: place, replyTo, mediaIds, lang, counts } = old;
   countReferences(world, old, -1);
-  const post = addPost(world, { text, author, quote, place, replyTo, mediaIds, lang, counts });
+  const post = addPost(world, { text, at, author, quote, place, replyTo, mediaIds, lang, counts });
   post.conversationId = old.conversationId;
   const versions = [...old.versions, post.id];
   for (const id of versions) getPost(world, id).versions = versions;
@@ -121,7 +123,7 @@ export function addPlace(
   world: World,
   input: Pick<Place, 'name' | 'latitude' | 'longitude'> & Partial<Place>,
 ): Place {
-  const id = (world.places.size + 1).toString(16).padStart(16, 'a');
+  const id = createHash('sha1').update(input.name).digest('hex').slice(0, 16);
   const place = { id, fullName: input.name, countryCode: 'FR', ...input };
   world.places.set(place.id, place);
   return place;

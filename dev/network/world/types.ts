@@ -1,3 +1,4 @@
+import type { Look } from '../pictures/avatars';
 import type { Scene } from '../pictures/scenes';
 
 export type Access = 'full' | 'selfServe' | 'noMessages';
@@ -19,7 +20,8 @@ export interface User {
   inbox: 'open' | 'closed' | 'encrypted';
   /** With `off` a post's place is dropped in silence; with `refused` the post fails. */
   geotagging: 'on' | 'off' | 'refused';
-  /** What the avatar and the banner show. */
+  look?: Look;
+  /** What the banner shows, and the avatar too when there is no `look`. */
   scene?: Scene;
   following: Set<string>;
   likes: Set<string>;
