@@ -1,12 +1,14 @@
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
-import { permalink } from '@/lib/post/addresses';
+import { permalink, readableLink } from '@/lib/post/addresses';
+import { linksOf } from '@/lib/post/facts';
 import type { Post } from '@/lib/post/types';
 import { i18n } from '@/locales/i18n';
 import { shareLink } from '@/platform/shareLink';
 import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
 import { useAccount } from './useAccount';
 import { useReactions } from './useReactions';
+import { useSaveLink } from './useSaveLink';
 
 async function copyLink(url: string) {
   if (await setStringAsync(url))
@@ -21,6 +23,7 @@ const openOutside = (url: string) => Linking.openURL(url);
 export function usePostMenu() {
   const { session, user } = useAccount();
   const { deletePost } = useReactions();
+  const saveLink = useSaveLink();
 
   return (post: Post) => {
     const address = permalink(session.config().webUrl, post);
@@ -34,6 +37,10 @@ export function usePostMenu() {
     if (shareLink) {
       const label = i18n.t('discussion.menu.share');
       items.unshift({ icon: 'share-social', label, onPress: withAddress(shareLink) });
+    }
+    for (const url of new Set(linksOf(post))) {
+      const label = i18n.t('readLater.saveLink');
+      items.push({ icon: 'reader', label, hint: readableLink(url), onPress: () => saveLink(url) });
     }
     if (post.author.id === user.id) {
       const label = i18n.t('discussion.menu.delete');

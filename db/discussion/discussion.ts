@@ -36,7 +36,9 @@ const progressOf = (listing: Listing | null): Progress =>
 export async function readDiscussion(reader: Reader, id: string): Promise<Discussion | null> {
   const found = (await findPost(reader, id)) ?? (await archivedPost(reader, id));
   if (!found) return null;
-  const post = itself(found);
+  const { quotedId } = found;
+  const quoted = found.quoted ?? (quotedId ? await findPost(reader, quotedId) : null);
+  const post = { ...itself(found), quoted };
   const cached = await reader
     .select({ post: posts.post })
     .from(posts)

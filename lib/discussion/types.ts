@@ -15,3 +15,5 @@ export interface Discussion extends Thread {
   reactions: Post[];
   progress: { replies: Progress; quotes: Progress };
 }
+
+export type DiscussionTab = 'thread' | 'reactions';

@@ -53,7 +53,7 @@ async function loadPost(context: AccountContext, id: string, again: boolean) {
   const cached = await context.db.read((reader) => findPost(reader, id));
   if (cached) {
     const discussion = await keep(context, id);
-    if (!again && (!cached.quotedId || cached.quoted)) return discussion;
+    if (!again && (!cached.quotedId || discussion.post.quoted)) return discussion;
   }
   const { posts, absence } = await lookUp(context, id);
   if (absence && !(await context.db.read((reader) => readDiscussion(reader, id))))

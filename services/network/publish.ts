@@ -53,7 +53,7 @@ export async function deletePost(context: AccountContext, id: string): Promise<v
       subject: 'post',
       action: 'undo',
     });
-    receiptOf(z.object({ deleted: z.literal(true) }), reply);
+    receiptOf(z.object({ deleted: z.boolean() }), reply);
   } catch (error) {
     if (failureOf(error).kind !== 'postDeleted') throw error;
   }

@@ -1,13 +1,12 @@
 import { timeOfId } from '@/lib/post/ids';
 import { readEach, wirePost } from '@/lib/post/wire';
+import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
 import { fetchPage, type PostPage, type RangeOptions } from './pages';
 import { request, type CallOptions } from './request';
 
 export const LONGEST_QUERY = 512;
-
-/** Search reaches back seven days. The margin allows for a slow call and a clock that is off. */
-export const SEARCH_REACH_MS = (7 * 24 * 60 - 10) * 60_000;
+export { SEARCH_REACH_MS };
 
 const SEARCH = { endpoint: 'search', path: '/2/tweets/search/recent' };
 const SMALLEST_PAGE = 10;
