@@ -64,7 +64,12 @@ const BUDGET_RULE = 'must be an amount in dollars, such as 3 or 0.50, or "unlimi
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error', 'silent'];
 
 const variables = z.object({
-  PORT: z.coerce.number(PORT_RULE).int(PORT_RULE).min(0).max(65535).default(8787),
+  PORT: z.coerce
+    .number(PORT_RULE)
+    .int(PORT_RULE)
+    .min(0, PORT_RULE)
+    .max(65535, PORT_RULE)
+    .default(8787),
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: origin.optional(),
   DATA_DIR: z.string().default('data'),
