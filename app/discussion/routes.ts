@@ -5,4 +5,7 @@ export type DiscussionParams = {
   Search: { query?: string } | undefined;
 };
 
-export const discussionRoutes: Routes<DiscussionParams> = {};
+export const discussionRoutes: Routes<DiscussionParams> = {
+  Post: { path: 'post/:id', load: () => import('./PostScreen') },
+  Search: { path: 'search', load: () => import('./SearchScreen') },
+};

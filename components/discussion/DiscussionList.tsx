@@ -1,0 +1,76 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DiscussionState } from '@/hooks/useDiscussion';
+import { rowsOf, type DiscussionRow } from '@/lib/discussion/rows';
+import type { Discussion } from '@/lib/discussion/types';
+import { PostCard } from '../post/PostCard';
+import { List } from '../ui/List';
+import { Segments } from '../ui/Segments';
+import { DiscussionEnd } from './DiscussionEnd';
+import { FocusedPost } from './FocusedPost';
+import { Linked, ReplyRow, ThreadStart } from './ThreadRows';
+
+const TABS = ['thread', 'reactions'] as const;
+
+/** How much of the parent shows above the opened post. */
+const PEEK = 180;
+
+interface Props {
+  discussion: Discussion;
+  state: DiscussionState;
+}
+
+function RowContent({ row, discussion, state }: Props & { row: DiscussionRow }) {
+  const { t } = useTranslation();
+  switch (row.type) {
+    case 'start':
+      return <ThreadStart discussion={discussion} loading={state.loading} />;
+    case 'ancestor':
+      return (
+        <Linked>
+          <PostCard post={row.post} />
+        </Linked>
+      );
+    case 'focus':
+      return <FocusedPost post={row.post} absence={discussion.absence} />;
+    case 'tabs':
+      return (
+        <Segments
+          options={TABS.map((value) => ({ value, label: t(`discussion.${value}`) }))}
+          value={state.tab}
+          onChange={state.setTab}
+          className="my-3"
+        />
+      );
+    case 'reply':
+      return <ReplyRow reply={row.reply} />;
+    case 'reaction':
+      return <PostCard post={row.post} />;
+    case 'end':
+      return <DiscussionEnd discussion={discussion} state={state} />;
+  }
+}
+
+export function DiscussionList({ discussion, state }: Props) {
+  const rows = rowsOf(discussion, state.tab);
+  const [opensAt] = useState(() => rows.findIndex((row) => row.type === 'focus'));
+  return (
+    <List
+      data={rows}
+      extraData={state}
+      keyExtractor={(row) => row.key}
+      getItemType={(row) => row.type}
+      initialScrollIndex={opensAt > 0 ? { index: opensAt, viewOffset: PEEK } : undefined}
+      // Ancestors arrive above the opened post, and must not push it out of sight.
+      maintainVisibleContentPosition
+      refreshing={state.refreshing}
+      onRefresh={state.refresh}
+      renderItem={({ item }) => (
+        <View className="w-full max-w-2xl self-center">
+          <RowContent row={item} discussion={discussion} state={state} />
+        </View>
+      )}
+    />
+  );
+}
