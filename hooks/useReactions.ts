@@ -1,44 +1,45 @@
 import { useMemo } from 'react';
-import { Linking } from 'react-native';
-import { useDispatch } from 'react-redux';
 import type { Failure } from '@/lib/failure';
 import { likeIntent, repostIntent } from '@/lib/post/addresses';
 import type { Post } from '@/lib/post/types';
 import type { ReactionKind } from '@/lib/reactions';
 import { i18n } from '@/locales/i18n';
-import { confirm, showFailure, showToast } from '@/store/overlays';
+import { openLink } from '@/platform/links';
+import { confirm, showFailure, showToast, type Action } from '@/store/overlays';
 import { reactionEndpoints } from '@/store/reactions';
-import type { Store } from '@/store/store';
 import { useAccount } from './useAccount';
+import { useRun } from './useRun';
 
 const INTENTS = { like: likeIntent, repost: repostIntent };
-const UNTRACKED = { track: false };
+
+export const continueOnX = (address: string): Action => ({
+  label: i18n.t('compose.continueOnX'),
+  onPress: () => void openLink(address).catch(showFailure),
+});
 
 /** Every card calls this, so it subscribes to nothing and never re-renders its caller. */
 export function useReactions() {
-  const dispatch = useDispatch<Store['dispatch']>();
+  const run = useRun();
   const { session } = useAccount();
 
   return useMemo(() => {
     const toggle = (kind: ReactionKind) => (post: Post) =>
-      void dispatch(reactionEndpoints.toggleReaction.initiate({ post, kind }, UNTRACKED))
-        .unwrap()
-        .catch((failure: Failure) => {
-          const handOver = {
-            label: i18n.t('compose.continueOnX'),
-            onPress: () => void Linking.openURL(INTENTS[kind](session.config().webUrl, post.id)),
-          };
-          const refused = failure.kind === 'likeRefused' || failure.kind === 'refused';
-          showFailure(failure, refused ? handOver : undefined);
-        });
+      void run(reactionEndpoints.toggleReaction, { post, kind }).catch((failure: Failure) => {
+        const refused = failure.kind === 'likeRefused' || failure.kind === 'refused';
+        const address = INTENTS[kind](session.config().webUrl, post.id);
+        showFailure(failure, refused ? continueOnX(address) : undefined);
+      });
 
     async function deletePost(post: Post) {
       if (!(await confirm(i18n.t('compose.deletePost', { returnObjects: true })))) return;
-      const { error } = await dispatch(reactionEndpoints.deleteOwnPost.initiate(post, UNTRACKED));
-      if (error) showFailure(error);
-      else showToast({ text: i18n.t('compose.deleted'), icon: 'trash' });
+      await run(reactionEndpoints.deleteOwnPost, post);
+      showToast({ text: i18n.t('compose.deleted'), icon: 'trash' });
     }
 
-    return { toggleLike: toggle('like'), toggleRepost: toggle('repost'), deletePost };
-  }, [dispatch, session]);
+    return {
+      toggleLike: toggle('like'),
+      toggleRepost: toggle('repost'),
+      deletePost: (post: Post) => void deletePost(post).catch(showFailure),
+    };
+  }, [run, session]);
 }

@@ -4,6 +4,7 @@ import { sentWithoutLocation } from '@/db/outbox/posts';
 import { findDraft, listDrafts, listSubmitted } from '@/db/outbox/read';
 import { TYPING } from '@/db/outbox/write';
 import { findPost } from '@/db/posts';
+import type { Draft } from '@/lib/compose/types';
 import { fetchNearbyPlaces } from '@/services/network/search';
 import {
   discardDraft,
@@ -23,17 +24,20 @@ export const composeApi = api.injectEndpoints({
     // An editor reads its draft once and then owns it, so this is neither tagged nor kept.
     openDraft: build.query({ queryFn: fromService(openDraft), keepUnusedDataFor: 0 }),
     draft: build.query({ queryFn: fromDatabase(findDraft), providesTags: ['draft'] }),
-    drafts: build.query({
+    drafts: build.query<Draft[], void>({
       queryFn: fromDatabase(listDrafts),
       providesTags: [TYPING],
       keepUnusedDataFor: 0,
     }),
-    submitted: build.query({ queryFn: fromDatabase(listSubmitted), providesTags: ['draft'] }),
+    submitted: build.query<Draft[], void>({
+      queryFn: fromDatabase(listSubmitted),
+      providesTags: ['draft'],
+    }),
     replyParent: build.query({ queryFn: fromDatabase(findParent), keepUnusedDataFor: 0 }),
     draftPhoto: build.query({
       queryFn: fromService((context, key: string) => context.images.uri(key)),
     }),
-    locationNotice: build.query({
+    locationNotice: build.query<string | null, void>({
       queryFn: fromDatabase(sentWithoutLocation.read),
       providesTags: [sentWithoutLocation.tag],
     }),
@@ -44,7 +48,7 @@ export const composeApi = api.injectEndpoints({
     sendQueued: build.mutation({ queryFn: fromService(sendQueued) }),
     keepDraftPhoto: build.mutation({ queryFn: fromService(keepPhoto) }),
     findPlaces: build.mutation({ queryFn: fromService(fetchNearbyPlaces) }),
-    dismissLocationNotice: build.mutation({
+    dismissLocationNotice: build.mutation<void, void>({
       queryFn: fromService(({ db }) => db.write((tx) => sentWithoutLocation.write(tx, null))),
     }),
   }),
@@ -58,7 +62,5 @@ export const {
   useReplyParentQuery,
   useDraftPhotoQuery,
   useLocationNoticeQuery,
-  useKeepDraftPhotoMutation,
-  useFindPlacesMutation,
   useDismissLocationNoticeMutation,
 } = composeApi;

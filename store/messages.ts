@@ -1,20 +1,11 @@
-import { inboxCursor } from '@/db/messages/cursor';
+import { inboxCursor, type InboxCursor } from '@/db/messages/cursor';
 import { listConversations, readHistory } from '@/db/messages/read';
 import { markRead } from '@/db/messages/write';
 import { conversationWith } from '@/services/messages/people';
 import { loadEarlierMessages, pollMessages, refreshMessages } from '@/services/messages/refresh';
 import { api, fromDatabase, fromService } from './api';
 
-export const {
-  useConversationsQuery,
-  useMessageHistoryQuery,
-  useInboxCursorQuery,
-  useMarkConversationReadMutation,
-  useRefreshMessagesMutation,
-  usePollMessagesMutation,
-  useLoadEarlierMessagesMutation,
-  useStartConversationMutation,
-} = api.injectEndpoints({
+export const messagesApi = api.injectEndpoints({
   endpoints: (build) => ({
     conversations: build.query({
       queryFn: fromDatabase(listConversations),
@@ -26,7 +17,7 @@ export const {
       ),
       providesTags: ['conversation'],
     }),
-    inboxCursor: build.query({
+    inboxCursor: build.query<InboxCursor, void>({
       queryFn: fromDatabase(inboxCursor.read),
       providesTags: [inboxCursor.tag],
     }),
@@ -36,11 +27,21 @@ export const {
         db.write((tx) => markRead(tx, user.id, id, upTo)),
       ),
     }),
-    refreshMessages: build.mutation({
+    refreshMessages: build.mutation<void, void>({
       queryFn: fromService((context) => refreshMessages(context)),
     }),
     pollMessages: build.mutation({ queryFn: fromService(pollMessages) }),
-    loadEarlierMessages: build.mutation({ queryFn: fromService(loadEarlierMessages) }),
+    loadEarlierMessages: build.mutation<void, void>({ queryFn: fromService(loadEarlierMessages) }),
     startConversation: build.mutation({ queryFn: fromService(conversationWith) }),
   }),
 });
+
+export const {
+  useConversationsQuery,
+  useMessageHistoryQuery,
+  useInboxCursorQuery,
+  useMarkConversationReadMutation,
+  useRefreshMessagesMutation,
+  useLoadEarlierMessagesMutation,
+  useStartConversationMutation,
+} = messagesApi;

@@ -5,4 +5,11 @@ export type ComposeParams = {
   Drafts: undefined;
 };
 
-export const composeRoutes: Routes<ComposeParams> = {};
+export const composeRoutes: Routes<ComposeParams> = {
+  Compose: {
+    path: 'compose',
+    load: () => import('./ComposeScreen'),
+    presentation: 'fullScreenModal',
+  },
+  Drafts: { path: 'drafts', load: () => import('./DraftsScreen') },
+};

@@ -6,4 +6,8 @@ export type MessagesParams = {
   NewConversation: { handle?: string } | undefined;
 };
 
-export const messagesRoutes: Routes<MessagesParams> = {};
+export const messagesRoutes: Routes<MessagesParams> = {
+  Messages: { path: 'messages', load: () => import('./MessagesScreen') },
+  NewConversation: { path: 'messages/new', load: () => import('./NewConversationScreen') },
+  Conversation: { path: 'messages/:id', load: () => import('./ConversationScreen') },
+};

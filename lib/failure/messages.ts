@@ -1,2 +1,4 @@
-/** This device has used the inbox's allowance of calls. */
-export type MessagesFailure = { kind: 'inboxResting'; until: number };
+export type MessagesFailure =
+  | { kind: 'invalidHandle' }
+  /** This device has used the inbox's allowance of calls. */
+  | { kind: 'inboxResting'; until: number };

@@ -1,6 +1,7 @@
 import { unnamedParticipants } from '@/db/messages/read';
 import { putCorrespondents } from '@/db/messages/write';
 import { failureOf, FailureError } from '@/lib/failure';
+import { parseHandle } from '@/lib/handle';
 import { conversationBetween } from '@/lib/messages/conversationId';
 import type { Author } from '@/lib/post/types';
 import type { AccountContext } from '../context';
@@ -19,7 +20,9 @@ export async function nameParticipants(context: AccountContext, options?: CallOp
 }
 
 /** Returns the id of the conversation with an account. It is listed once it has a message. */
-export async function conversationWith(context: AccountContext, handle: string): Promise<string> {
+export async function conversationWith(context: AccountContext, typed: string): Promise<string> {
+  const handle = parseHandle(typed);
+  if (!handle) throw new FailureError({ kind: 'invalidHandle' });
   // Handles change hands, so a stored one is never trusted with a private message.
   const profile = await fetchUserByHandle(context, handle);
   if (profile.acceptsMessages === false) throw new FailureError({ kind: 'inboxClosed' });

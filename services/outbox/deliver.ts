@@ -4,7 +4,7 @@ import { attemptAt, isCopyOf, isUnchangedSince, type Sent } from '@/lib/compose/
 import type { Draft } from '@/lib/compose/types';
 import { failureOf, type Failure } from '@/lib/failure';
 import { isOutcomeUnknown } from '@/lib/failure/network';
-import type { AccountContext } from '../context';
+import { perAccount, type AccountContext } from '../context';
 import type { Receipt } from './channel';
 import { messageChannel } from './messageChannel';
 import { dropPhotos, uploadPhotos } from './photos';
@@ -12,6 +12,9 @@ import { postChannel } from './postChannel';
 
 // The network takes no idempotency key. So every attempt is written down before it is made, struck
 // out only by a definite refusal, and looked for on the network before there is another.
+
+/** Drafts that have gone out. A screen that still shows one must not bring it back. */
+export const sentDraftIds = perAccount(() => new Set<string>());
 
 const channelOf = (context: AccountContext, draft: Draft) =>
   draft.conversationId
@@ -83,6 +86,7 @@ async function finish(context: AccountContext, draft: Draft, receipt: Receipt) {
   await context.db.write(async (tx) => {
     await channelOf(context, draft).record(tx, receipt);
     await deleteDraft(tx, draft.id);
+    sentDraftIds(context).add(draft.id);
   });
   await dropPhotos(context, draft.photos);
 }

@@ -6,6 +6,7 @@ import { emptyDraft, type Target } from '@/lib/compose/draft';
 import { isBlank } from '@/lib/compose/text';
 import type { Draft, DraftContent, DraftPhoto } from '@/lib/compose/types';
 import type { AccountContext } from '../context';
+import { sentDraftIds } from './deliver';
 import { flushOutbox } from './flush';
 import { dropPhotos } from './photos';
 
@@ -25,7 +26,7 @@ export const openDraft = (
     return draft ?? emptyDraft(context.newId(), target);
   });
 
-/** Changes a draft unless it is being sent, and removes the photos that it no longer has. */
+/** Changes a draft unless it is being sent or has been, and removes the photos that it no longer has. */
 async function revise(
   context: AccountContext,
   { id, photos }: Pick<DraftContent, 'id' | 'photos'>,
@@ -33,7 +34,7 @@ async function revise(
 ) {
   const earlierPhotos = await context.db.write(async (tx): Promise<DraftPhoto[]> => {
     const earlier = await findDraft(tx, id);
-    if (earlier?.status === 'sending') return [];
+    if (earlier ? earlier.status === 'sending' : sentDraftIds(context).has(id)) return [];
     if (earlier?.queuedAt) tx.announce('draft');
     await write(tx);
     return earlier?.photos ?? [];

@@ -32,7 +32,7 @@ export async function toggleReaction(context: AccountContext, { post, kind }: To
   if (underWay) return;
 
   let confirmed = before;
-  let wish = after;
+  let wish: Reactions = after;
   try {
     while (hasReacted(wish, kind) !== hasReacted(confirmed, kind)) {
       await TELL_NETWORK[kind](context, post.id, hasReacted(wish, kind));

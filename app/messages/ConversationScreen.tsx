@@ -1,0 +1,95 @@
+import { useReducer } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { HistoryEdge } from '@/components/messages/HistoryEdge';
+import { InboxFailure } from '@/components/messages/InboxFailure';
+import { MessageField } from '@/components/messages/MessageField';
+import { titleOf } from '@/components/messages/names';
+import { SentMessage } from '@/components/messages/SentMessage';
+import { UnsentMessage } from '@/components/messages/UnsentMessage';
+import { Body } from '@/components/ui/Body';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { AboveKeyboard } from '@/components/ui/keyboard';
+import { List } from '@/components/ui/List';
+import { ErrorState } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useConversation } from '@/hooks/useConversation';
+import { useGo } from '@/hooks/useGo';
+import { useInbox } from '@/hooks/useInbox';
+import { isGroup } from '@/lib/messages/conversationId';
+
+export default function ConversationScreen({ id }: { id: string }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { failure, refresh, refreshing } = useInbox();
+  const { query, rows, list, showMore } = useConversation(id);
+  const [fieldKey, reopenField] = useReducer((key: number) => key + 1, 0);
+
+  const people = query.data?.people;
+  const handle = isGroup(id) ? undefined : people?.[0]?.handle;
+  const size = isGroup(id) && people ? people.length + 1 : 0;
+
+  return (
+    <Screen
+      title={people ? titleOf(id, people) : t('messages.title')}
+      subtitle={size ? t('messages.groupOf', { size }) : handle && t('messages.handle', { handle })}
+      actions={
+        <>
+          {handle ? (
+            <IconButton
+              icon="person-outline"
+              label={t('messages.viewProfile')}
+              onPress={() => go('Profile', { handle })}
+            />
+          ) : null}
+          <IconButton
+            icon="refresh"
+            label={t('common.refresh')}
+            busy={refreshing}
+            onPress={refresh}
+          />
+        </>
+      }
+    >
+      {failure && <InboxFailure failure={failure} onRetry={refresh} />}
+      <AboveKeyboard>
+        <View className="flex-1">
+          {rows.length > 0 ? (
+            <List
+              ref={list}
+              data={rows}
+              alignItemsAtEnd
+              initialScrollAtEnd
+              maintainScrollAtEnd
+              maintainVisibleContentPosition
+              estimatedItemSize={72}
+              keyExtractor={(row) => row.id}
+              renderItem={({ item }) =>
+                item.kind === 'message' ? (
+                  <SentMessage row={item} />
+                ) : (
+                  <UnsentMessage draft={item.draft} onUnqueued={reopenField} />
+                )
+              }
+              onStartReached={showMore}
+              ListHeaderComponent={showMore ? null : <HistoryEdge />}
+              contentContainerStyle={{ paddingBottom: 0 }}
+            />
+          ) : (
+            <Body>
+              {query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
+              {people && (
+                <EmptyState
+                  icon="hand-left"
+                  {...t('messages.unstarted', { returnObjects: true })}
+                />
+              )}
+            </Body>
+          )}
+        </View>
+        <MessageField key={fieldKey} conversationId={id} />
+      </AboveKeyboard>
+    </Screen>
+  );
+}

@@ -1,0 +1,103 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useAccount } from '@/hooks/useAccount';
+import { useDraftEditor } from '@/hooks/useDraftEditor';
+import { usePosting } from '@/hooks/usePosting';
+import { usePostLocation } from '@/hooks/usePostLocation';
+import { charactersLeft } from '@/lib/compose/counter';
+import { isBlank } from '@/lib/compose/text';
+import { MOST_PHOTOS, type DraftContent } from '@/lib/compose/types';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Input } from '../ui/Field';
+import { IconButton } from '../ui/IconButton';
+import { AboveKeyboard } from '../ui/keyboard';
+import { Screen } from '../ui/Screen';
+import { Counter } from './Counter';
+import { DraftPhotos } from './DraftPhotos';
+import { DraftsButton } from './DraftsButton';
+import { FootBar } from './FootBar';
+import { LocationNote, LocationToggle } from './Location';
+import { ReplyContext } from './ReplyContext';
+import { SendFailure } from './SendFailure';
+
+export function Composer({ initial }: { initial: DraftContent }) {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const { editor, content, addPhotos, picking, canAddPhotos } = useDraftEditor(
+    initial,
+    MOST_PHOTOS,
+  );
+  const { post, busy, failed } = usePosting(editor, initial.id);
+  const { status, toggle, choosePlace } = usePostLocation(editor);
+  const { text, photos, location, replyToId } = content;
+  const left = charactersLeft(text);
+  const blank = isBlank(content);
+  const finding = status === 'finding';
+
+  return (
+    <Screen
+      title={t(replyToId ? 'compose.replyTitle' : 'compose.title')}
+      leading="close"
+      actions={
+        <Button
+          compact
+          label={t('compose.post')}
+          busy={busy}
+          disabled={blank || left < 0 || picking || finding}
+          onPress={post}
+        />
+      }
+    >
+      <AboveKeyboard>
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerClassName="w-full max-w-2xl self-center p-4"
+        >
+          {failed && <SendFailure draft={failed} onRetry={post} className="mb-4" />}
+          {replyToId && <ReplyContext postId={replyToId} />}
+          <View className="flex-row gap-3">
+            <Avatar uri={user.avatarUrl} size="small" />
+            <View className="flex-1 gap-3">
+              <Input
+                multiline
+                autoFocus
+                scrollEnabled={false}
+                label={t('compose.text')}
+                placeholder={t(replyToId ? 'compose.replyPlaceholder' : 'compose.placeholder')}
+                value={text}
+                readOnly={busy}
+                onChangeText={(typed) => editor.change({ text: typed })}
+                className="min-h-32 px-0 py-1.5 text-lead web:[field-sizing:content]"
+              />
+              <DraftPhotos editor={editor} photos={photos} locked={busy} />
+              <LocationNote
+                status={status}
+                location={location}
+                onPress={busy ? undefined : choosePlace}
+              />
+            </View>
+          </View>
+        </ScrollView>
+        <FootBar className="items-center">
+          <IconButton
+            icon="image-outline"
+            label={t('compose.photos.add')}
+            busy={picking}
+            disabled={busy || !canAddPhotos}
+            onPress={() => addPhotos('library')}
+          />
+          <IconButton
+            icon="camera-outline"
+            label={t('compose.photos.take')}
+            disabled={busy || !canAddPhotos}
+            onPress={() => addPhotos('camera')}
+          />
+          <LocationToggle value={finding || location !== null} disabled={busy} onChange={toggle} />
+          {blank && !replyToId && <DraftsButton />}
+          <Counter left={left} />
+        </FootBar>
+      </AboveKeyboard>
+    </Screen>
+  );
+}
