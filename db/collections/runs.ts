@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, eq, gt, max } from 'drizzle-orm';
 import { ruleKeyOf } from '@/lib/collections/rules';
 import type { Reader, Transaction } from '../database';
 import {
@@ -7,10 +7,12 @@ import {
   type Collection,
   type CollectionRun,
 } from '../schema/collections';
+import { timelineEntries } from '../schema/timeline';
+import { putRuns } from './write';
 
 export type RunningCollection = Collection & { run: CollectionRun };
 
-export const firstRunOf = (collection: Collection): CollectionRun => ({
+const firstRunOf = (collection: Collection): CollectionRun => ({
   collectionId: collection.id,
   ruleKey: ruleKeyOf(collection),
   arrival: 0,
@@ -42,6 +44,12 @@ export async function runningCollections(
     ...collection,
     run: run?.ruleKey === ruleKeyOf(collection) ? run : firstRunOf(collection),
   }));
+}
+
+/** Starts a collection's runs afresh, from the end of a timeline that it has just been filled from. */
+export async function restartRun(tx: Transaction, collection: Collection, lastRunAt: number) {
+  const [last] = await tx.select({ arrival: max(timelineEntries.arrival) }).from(timelineEntries);
+  await putRuns(tx, [{ ...firstRunOf(collection), arrival: last?.arrival ?? 0, lastRunAt }]);
 }
 
 export async function updateRun(tx: Transaction, id: string, changes: Partial<CollectionRun>) {

@@ -92,12 +92,13 @@ describe('beside a naive reference', () => {
     return rules
       .filter(({ terms, matchMode }) => (matchMode === 'all' ? terms.every(has) : terms.some(has)))
       .filter(({ excludedTerms }) => !excludedTerms.some(has))
-      .map((rule) => ({ rule, terms: rule.terms.filter(has) }));
+      .map((rule) => ({ rule, terms: rule.terms.filter(has).sort() }));
   }
 
   test('the same rules match, for the same terms', () => {
     const check = (rules, pieces) => {
       const found = createMatcher(rules)(makePost({ text: pieces.map(write).join('') }));
+      found.forEach(({ terms }) => terms.sort());
       found.sort((a, b) => rules.indexOf(a.rule) - rules.indexOf(b.rule));
       expect(found).toEqual(naive(rules, pieces));
     };

@@ -12,7 +12,7 @@ export interface Rule {
 
 export interface Match<R> {
   rule: R;
-  /** The rule's terms that the post has, in the rule's order. */
+  /** The rule's terms that the post has, in the order that they were found. */
   terms: string[];
 }
 
@@ -86,20 +86,23 @@ export function createMatcher<R extends Rule>(rules: readonly R[]) {
   for (const rule of rules) for (const term of rule.terms) addTo(rulesByTerm, term, rule);
 
   return (post: PostText): Match<R>[] => {
-    const found = new Set<string>();
-    const candidates = new Set<R>();
-    for (const { term } of find(post)) {
-      found.add(term);
-      rulesByTerm.get(term)?.forEach((rule) => candidates.add(rule));
-    }
-    const isFound = (term: string) => found.has(term);
+    const found: string[] = [];
     const matches: Match<R>[] = [];
-    for (const rule of candidates) {
-      if (rule.matchMode === 'all' && !rule.terms.every(isFound)) continue;
-      if (!rule.excludedTerms?.some(isFound))
-        matches.push({ rule, terms: rule.terms.filter(isFound) });
+    for (const { term } of find(post)) {
+      if (found.includes(term)) continue;
+      found.push(term);
+      rulesByTerm.get(term)?.forEach((rule) => {
+        const match = matches.find((other) => other.rule === rule);
+        if (match) match.terms.push(term);
+        else matches.push({ rule, terms: [term] });
+      });
     }
-    return matches;
+    const isFound = (term: string) => found.includes(term);
+    return matches.filter(
+      ({ rule }) =>
+        (rule.matchMode !== 'all' || rule.terms.every(isFound)) &&
+        !rule.excludedTerms?.some(isFound),
+    );
   };
 }
 

@@ -11,10 +11,10 @@ export interface Token extends TextRange {
 const SCRIPTS = ['Han', 'Hiragana', 'Katakana', 'Thai', 'Lao', 'Khmer', 'Myanmar'];
 const UNSPACED = `[${SCRIPTS.map((name) => `\\p{Script=${name}}`).join('')}ーｰ]`;
 const LETTER = `(?:(?!${UNSPACED})[\\p{L}\\p{N}]\\p{M}*)`;
+const POSSESSIVE = /['’＇][sｓ]$/i;
 
 const TOKEN = new RegExp(
   [
-    `([A-Za-z0-9]+)(?=[ ,\\n]|$)`, // Most words: these need no Unicode tables.
     `((?=[\\p{L}\\p{N}])${UNSPACED}[\\p{M}ﾞﾟ]*)`,
     `(\\p{Extended_Pictographic}|[\\u{1F1E6}-\\u{1F1FF}]{2})`, // An emoji or a flag
     `${LETTER}{1,2}[&＆]${LETTER}{1,2}(?:['’＇][sS])?(?!${LETTER})`, // R&D, but not tea&coffee
@@ -25,16 +25,31 @@ const TOKEN = new RegExp(
   'gu',
 );
 
+// Most of any text is plain words with one space between them. These need no Unicode tables, and a
+// whole stretch of them is split and lower-cased in one call.
+const PLAIN_WORDS = /(?:[ ,.!?:;\n]*[ \n]#?|^)([A-Za-z0-9]+(?: [A-Za-z0-9]+)*)(?=[ ,.!?:;\n]|$)/y;
+
 /** Every word of a text, with its place in that text. */
 export function tokenize(text: string): Token[] {
   const tokens: Token[] = [];
-  for (let found = TOKEN.exec(text); found; found = TOKEN.exec(text)) {
-    tokens.push({
-      word: found[1]?.toLowerCase() ?? found[3] ?? fold(found[0]).replace(/'s$/, ''),
-      start: found.index,
-      end: TOKEN.lastIndex,
-      unspaced: found[2] !== undefined,
-    });
+  for (let end = 0; end < text.length;) {
+    PLAIN_WORDS.lastIndex = TOKEN.lastIndex = end;
+    const plain = PLAIN_WORDS.exec(text);
+    if (plain) {
+      const words = plain[1] ?? '';
+      let start = PLAIN_WORDS.lastIndex - words.length;
+      for (const word of words.toLowerCase().split(' ')) {
+        end = start + word.length;
+        tokens.push({ word, start, end, unspaced: false });
+        start = end + 1;
+      }
+    } else {
+      const found = TOKEN.exec(text);
+      if (!found) break;
+      end = TOKEN.lastIndex;
+      const word = found[2] ?? fold(found[0].replace(POSSESSIVE, ''));
+      tokens.push({ word, start: found.index, end, unspaced: found[1] !== undefined });
+    }
   }
   return tokens;
 }

@@ -1,5 +1,6 @@
 import { addOffers, takeOffers } from '@/db/collections/offers';
 import { findCollection } from '@/db/collections/read';
+import { restartRun } from '@/db/collections/runs';
 import { putCollections } from '@/db/collections/write';
 import type { Transaction } from '@/db/database';
 import type { Collection } from '@/db/schema/collections';
@@ -26,6 +27,7 @@ async function fill(
     const { passedOver } = await gather(tx, context, finds, options);
     await addOffers(tx, collection.id, passedOver);
   }
+  await restartRun(tx, collection, options.at);
 }
 
 /** Creates or edits a collection, and fills it from what the device already has. Returns its id. */
