@@ -54,8 +54,8 @@ export type Refusal = z.infer<typeof refusalSchema>;
 /** Says that a batch is durable, but for its refused records. */
 const receiptSchema = z.object({
   batch: tokenSchema,
-  /** The account's sequence number after the batch. */
-  seq: whole,
+  /** The sequence number of the batch's first record. The others follow in order. */
+  firstSeq: whole,
   refused: z.array(refusalSchema),
   /** Keys that the batch named and the server has no bytes for. */
   missingImages: z.array(tokenSchema),
@@ -68,8 +68,11 @@ export const pullQuerySchema = z.object({
 });
 export type PullQuery = z.infer<typeof pullQuerySchema>;
 
+const numberedSchema = z.extend(envelopeSchema, { seq: whole });
+export type NumberedEnvelope = z.infer<typeof numberedSchema>;
+
 export const pageSchema = z.object({
-  records: z.array(z.extend(envelopeSchema, { seq: whole })),
+  records: z.array(numberedSchema),
   cursor: z.string(),
   more: z.boolean(),
   /** How far through the account's history the cursor is, from 0 to 1. */

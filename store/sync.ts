@@ -1,6 +1,6 @@
 import { readOtherDevicePlace, type SharedPlace } from '@/db/sync/places';
-import { openPull, syncOutcome } from '@/db/sync/state';
-import { readProgress, readSyncStatus } from '@/db/sync/status';
+import { fullPullProgress, syncOutcome } from '@/db/sync/state';
+import { readSyncStatus } from '@/db/sync/status';
 import type { SyncStatus } from '@/lib/sync/status';
 import { api, fromDatabase, fromService } from './api';
 
@@ -16,8 +16,8 @@ export const {
       providesTags: ['sync', 'unsent', syncOutcome.tag],
     }),
     syncProgress: build.query<SyncStatus['progress'], void>({
-      queryFn: fromDatabase(readProgress),
-      providesTags: [openPull.tag],
+      queryFn: fromDatabase(fullPullProgress.read),
+      providesTags: [fullPullProgress.tag],
     }),
     otherDevicePlace: build.query<SharedPlace | null, void>({
       queryFn: fromService(({ db, deviceId }) =>

@@ -72,18 +72,21 @@ async function reviveAnnotated(tx: Transaction, writer: Writer, where: SQL | und
   );
 }
 
-/** Drops what the server has purged, but never an entry with a live note. Needs a complete pull. */
-export async function repair(tx: Transaction, writer: Writer, purgedThrough: number) {
+/** Drops the clean records that the server lacks, but for an entry that has a live note. */
+export async function endFullPull(tx: Transaction, writer: Writer) {
   const unconfirmed = (kind: Kind) =>
     inArray(TABLES[kind].id, tx.select().from(unconfirmedRecords));
-
   // Purged notes go first, so that they keep no entry alive.
   await removeClean(tx, 'annotation', unconfirmed('annotation'));
-  await reviveAnnotated(tx, writer, isTombstone('entry'));
   await reviveAnnotated(tx, writer, and(unconfirmed('entry'), not(entries.unsent)));
-  for (const kind of KINDS) {
-    await removeClean(tx, kind, unconfirmed(kind));
-    await removeClean(tx, kind, and(isTombstone(kind), lte(TABLES[kind].seq, purgedThrough)));
-  }
+  for (const kind of KINDS) await removeClean(tx, kind, unconfirmed(kind));
   await tx.delete(unconfirmedRecords);
+}
+
+/** After a complete pull: a live note revives its entry, and purged tombstones go. */
+export async function repair(tx: Transaction, writer: Writer, purgedThrough: number) {
+  await reviveAnnotated(tx, writer, isTombstone('entry'));
+  if (purgedThrough === 0) return;
+  for (const kind of KINDS)
+    await removeClean(tx, kind, and(isTombstone(kind), lte(TABLES[kind].seq, purgedThrough)));
 }

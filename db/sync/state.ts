@@ -5,8 +5,8 @@ import type { Kind } from './tables';
 /** The server's cursor, which is opaque. Null before the first page. */
 export const syncCursor = storedValue<string | null>('sync.cursor', null);
 
-/** A pull that has more pages to come. A first or full pull is `whole`. */
-export const openPull = storedValue<{ whole: boolean; progress: number } | null>('sync.pull', null);
+/** From 0 to 1 while a first or full pull has pages to come. */
+export const fullPullProgress = storedValue<number | null>('sync.progress', null);
 
 /** The versions in the last push, until the server is known to have them. */
 export const batchInFlight = storedValue<{

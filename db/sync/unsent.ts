@@ -1,8 +1,8 @@
-import { and, between, count, eq, not, notExists, sql } from 'drizzle-orm';
+import { and, between, eq, not, notExists, sql } from 'drizzle-orm';
 import { isAmong } from '../bulk';
 import type { Reader } from '../database';
 import { annotations, entries, images } from '../schema/diary';
-import { isUnsent, TABLES, type Kind, type LocalRecord } from './tables';
+import { isUnsent, KINDS, TABLES, type Kind, type LocalRecord } from './tables';
 
 /** A hold that ends later than this was set before the clock was turned back. */
 const LONGEST_HOLD_MS = 60_000;
@@ -10,14 +10,21 @@ const LONGEST_HOLD_MS = 60_000;
 const isHeld = (now: number) =>
   between(sql`coalesce(${entries.heldUntil}, 0)`, now + 1, now + LONGEST_HOLD_MS);
 
+const UNSENT_COUNTS = sql.join(
+  KINDS.map((kind) => sql`(select count(*) from ${TABLES[kind]} where ${isUnsent(kind)})`),
+  sql`, `,
+);
+
+/** One statement, which is all that an idle cycle asks of the synced tables. */
+async function countByKind(reader: Reader) {
+  const [counts = []] = await reader.values<number[]>(sql`select ${UNSENT_COUNTS}`);
+  return (kind: Kind) => counts[KINDS.indexOf(kind)] ?? 0;
+}
+
 /** The user's changes that the server does not have yet. A reading position is not one. */
 export async function countUnsent(reader: Reader): Promise<number> {
-  let total = 0;
-  for (const kind of ['collection', 'entry', 'annotation', 'item'] as const) {
-    const [row] = await reader.select({ rows: count() }).from(TABLES[kind]).where(isUnsent(kind));
-    total += row?.rows ?? 0;
-  }
-  return total;
+  const count = await countByKind(reader);
+  return count('collection') + count('entry') + count('annotation') + count('item');
 }
 
 /** Entries whose Undo is still showing. */
@@ -35,6 +42,9 @@ export async function readUnsent(
   reader: Reader,
   { now, skip, limit }: { now: number; skip: readonly string[]; limit: number },
 ): Promise<LocalRecord[]> {
+  const count = await countByKind(reader);
+  if (!KINDS.some(count)) return [];
+
   const photoToUpload = reader
     .select({ key: images.key })
     .from(images)
@@ -47,7 +57,8 @@ export async function readUnsent(
     {
       kind: 'annotation',
       where: notExists(photoToUpload),
-      order: [annotations.createdAt, annotations.diaryEntryId],
+      // An edit's new note goes just before its tombstone: a page that parts them shows both.
+      order: [annotations.createdAt, annotations.diaryEntryId, annotations.deleted],
     },
     { kind: 'item' },
     { kind: 'entry', where: and(deleted, not(isHeld(now))) },
@@ -57,7 +68,7 @@ export async function readUnsent(
 
   const records: LocalRecord[] = [];
   for (const { kind, where, order = [] } of steps) {
-    if (records.length === limit) break;
+    if (records.length === limit || count(kind) === 0) continue;
     const table = TABLES[kind];
     const rows = await reader
       .select()

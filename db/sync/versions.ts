@@ -18,7 +18,7 @@ export async function readVersions(reader: Reader, kind: Kind, ids: readonly str
 
 interface Acknowledgement {
   batch: string;
-  seq: number;
+  firstSeq: number;
   refused: readonly { id: string }[];
   missingImages: readonly string[];
 }
@@ -30,17 +30,18 @@ export async function acknowledge(tx: Transaction, receipt: Acknowledgement) {
   const refused = new Set(receipt.refused.map(({ id }) => id));
   for (const kind of KINDS) {
     const table = TABLES[kind];
-    const sent = batch.versions
-      .filter((version) => version.kind === kind && !refused.has(version.id))
-      .map(({ id, updatedAt, device }) => [id, updatedAt, device]);
+    const sent = batch.versions.flatMap((version, position) =>
+      version.kind === kind && !refused.has(version.id)
+        ? { ...version, seq: receipt.firstSeq + position }
+        : [],
+    );
     if (sent.length === 0) continue;
-    await tx
-      .update(table)
-      .set({ unsent: false, seq: receipt.seq })
-      .where(
-        sql`(${table.id}, ${table.updatedAt}, ${table.device}) in
-            (select value ->> 0, value ->> 1, value ->> 2 from json_each(${JSON.stringify(sent)}))`,
-      );
+    await tx.run(sql`
+      update ${table} set unsent = 0, seq = sent.value ->> 'seq'
+      from json_each(${JSON.stringify(sent)}) as sent
+      where ${table.id} = sent.value ->> 'id'
+        and ${table.updatedAt} = sent.value ->> 'updatedAt'
+        and ${table.device} = sent.value ->> 'device'`);
   }
   await uploadAgain(tx, receipt.missingImages);
   await batchInFlight.write(tx, null);

@@ -2,7 +2,7 @@ import {
   envelopeSchema,
   isNewer,
   isOversized,
-  type Envelope,
+  type NumberedEnvelope,
   type Push,
   type PushReply,
   type Receipt,
@@ -13,32 +13,34 @@ import { changeAccount, type SyncBackend } from './account';
 import { formatCursor, historyOf, logStart, parseCursor, resetFor } from './cursor';
 import { storeRecords } from './records';
 
-function screen(records: Push['records']) {
-  const valid = new Map<string, Envelope>();
+/** Numbers go by position, refused records included, so that a receipt need give only the first. */
+function screen(records: Push['records'], firstSeq: number) {
+  const valid = new Map<string, NumberedEnvelope>();
   const refused: RefusedRecord[] = [];
-  for (const record of records) {
+  for (const [position, record] of records.entries()) {
     const { id } = record;
     const envelope = envelopeSchema.safeParse(record).data;
     const twin = valid.get(id);
     if (!envelope) refused.push({ id, reason: 'invalid' });
     else if (isOversized(envelope)) refused.push({ id, reason: 'tooLarge' });
-    else if (!twin || isNewer(envelope, twin)) valid.set(id, envelope);
+    else if (!twin || isNewer(envelope, twin))
+      valid.set(id, { ...envelope, seq: firstSeq + position });
   }
-  // With tombstones last, a page that ends inside an edit shows both notes instead of neither, and
-  // a purge reaches the one number that the pushing device knows the whole batch by.
-  const envelopes = [...valid.values()].sort((a, b) => Number(a.deleted) - Number(b.deleted));
-  return { envelopes, refused };
+  return { envelopes: [...valid.values()], refused };
 }
 
 /** Resolves once the batch has committed. Repeating a push changes no record's content. */
 export function push(backend: SyncBackend, accountId: string, request: Push): Promise<PushReply> {
   const given = request.since ? parseCursor(request.since) : null;
-  const screened = screen(request.records);
 
   return changeAccount(backend.store, accountId, async (tx, account) => {
     if (given && (await resetFor(tx, account, given))) throw new Refusal(409, 'pullFirst');
     const upToDate = given?.seq === account.head;
     await logStart(tx, account, backend.startedAt);
+
+    const firstSeq = account.head + 1;
+    account.head += request.records.length;
+    const screened = screen(request.records, firstSeq);
     const { refused, missingImages } = await storeRecords(
       tx,
       account,
@@ -48,7 +50,7 @@ export function push(backend: SyncBackend, accountId: string, request: Push): Pr
 
     const receipt: Receipt = {
       batch: request.batch,
-      seq: account.head,
+      firstSeq,
       refused: [...screened.refused, ...refused],
       missingImages,
     };

@@ -1,14 +1,14 @@
-import { isNewer, type Envelope, type Refusal } from '@/protocol/sync';
+import { isNewer, type NumberedEnvelope, type Refusal } from '@/protocol/sync';
 import type { Store } from '../store';
 import { ACCOUNT_LIMITS, type Account } from './account';
 import { forgetImageUses, noteImageUses } from './imageUses';
 import type { SyncTables } from './tables';
 
-/** Stores each envelope that is not older than the version held, under the next number. */
+/** Stores each envelope that is not older than the version held. */
 export async function storeRecords(
   tx: Store,
   account: Account,
-  envelopes: Envelope[],
+  envelopes: NumberedEnvelope[],
   now: number,
 ) {
   if (envelopes.length === 0) return { refused: [], missingImages: [] };
@@ -26,15 +26,14 @@ export async function storeRecords(
   const heldById = new Map(held.map((row) => [row.id, row]));
 
   const rows: SyncTables['sync_records'][] = [];
-  const accepted: Envelope[] = [];
+  const accepted: NumberedEnvelope[] = [];
   const refused: Refusal[] = [];
   for (const envelope of envelopes) {
-    const { id, updatedAt, device, deleted } = envelope;
+    const { id, seq, updatedAt, device, deleted } = envelope;
     const previous = heldById.get(id);
     if (previous && isNewer(previous, envelope)) continue;
 
-    const seq = account.head + 1;
-    const json = JSON.stringify({ ...envelope, seq });
+    const json = JSON.stringify(envelope);
     const size = Buffer.byteLength(json);
     const bytes = account.record_bytes + size - (previous?.size ?? 0);
     // A full account still takes deletes, which are how it gets room again.
@@ -42,7 +41,6 @@ export async function storeRecords(
       refused.push({ id, reason: 'accountFull' });
       continue;
     }
-    account.head = seq;
     account.record_bytes = bytes;
     accepted.push(envelope);
     const deleted_at = deleted ? now : null;

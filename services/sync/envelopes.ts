@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import type { LocalRecord } from '@/db/sync/tables';
 import { entryIdOf } from '@/lib/records';
-import type { Envelope, Page } from '@/protocol/sync';
+import type { Envelope, NumberedEnvelope } from '@/protocol/sync';
 import { BODIES } from './bodies';
 
 // The one place where rows become envelopes and back, and so the place for encryption.
@@ -55,7 +55,7 @@ function readBody(body: string) {
   }
 }
 
-export function fromEnvelope({ mediaKeys, body, ...stamp }: Page['records'][number]): LocalRecord {
+export function fromEnvelope({ mediaKeys, body, ...stamp }: NumberedEnvelope): LocalRecord {
   const clean = { ...stamp, unsent: false, extra: null };
   if (body === null)
     return { kind: 'annotation', row: { ...DELETED_NOTE, ...clean, deleted: true } };

@@ -1,6 +1,6 @@
 import type { Transaction } from '@/db/database';
-import { beginFullPull, confirm, markLost, repair } from '@/db/sync/repair';
-import { openPull, syncCursor } from '@/db/sync/state';
+import { beginFullPull, confirm, endFullPull, markLost, repair } from '@/db/sync/repair';
+import { fullPullProgress, syncCursor } from '@/db/sync/state';
 import { KINDS, WRITES, type Kind, type LocalRecord, type Rows } from '@/db/sync/tables';
 import { heldEntries } from '@/db/sync/unsent';
 import { acknowledge, readVersions } from '@/db/sync/versions';
@@ -20,8 +20,7 @@ async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly
     if (!ours) return true;
     if (ours.unsent) return !isNewer(ours, theirs);
     // A full pull repeats nearly everything, and rewriting it would rebuild the search index.
-    const sameStamp = !isNewer(ours, theirs) && !isNewer(theirs, ours);
-    return !sameStamp || Number(theirs.seq) > Number(ours.seq);
+    return ours.seq !== theirs.seq || ours.updatedAt !== theirs.updatedAt;
   });
   await WRITES[kind].put(tx, winners);
   if (kind !== 'foreign') await WRITES.foreign.remove(tx, ids);
@@ -31,26 +30,28 @@ async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly
 async function disturbsUndo(tx: Transaction, page: Page, now: number) {
   const held = new Set((await heldEntries(tx, now)).map((entry) => entry.id));
   if (held.size === 0) return false;
-  const endsFullPull = !page.more && (await openPull.read(tx))?.whole;
+  const endsFullPull = !page.more && (await fullPullProgress.read(tx)) !== null;
   return page.reset !== null || endsFullPull || page.records.some(({ id }) => held.has(id));
 }
 
 async function applyPage(tx: Transaction, writer: Writer, page: Page, first: boolean) {
-  if (page.receipt) await acknowledge(tx, page.receipt);
-  if (page.reset) {
-    if (page.reset.lostAfter !== null) await markLost(tx, page.reset.lostAfter);
-    await beginFullPull(tx);
-  }
+  const { receipt, reset, more, progress } = page;
+  const full = first || reset !== null || (await fullPullProgress.read(tx)) !== null;
+  if (receipt) await acknowledge(tx, receipt);
+  if (reset?.lostAfter != null) await markLost(tx, reset.lostAfter);
+  if (reset) await beginFullPull(tx);
+
   const records = page.records.map(fromEnvelope);
   for (const kind of KINDS) await merge(tx, kind, records);
-  await confirm(
-    tx,
-    page.records.map(({ id }) => id),
-  );
-  if (!page.more) await repair(tx, writer, page.purgedThrough);
+  if (full)
+    await confirm(
+      tx,
+      page.records.map(({ id }) => id),
+    );
 
-  const whole = first || page.reset !== null || Boolean((await openPull.read(tx))?.whole);
-  await openPull.write(tx, page.more ? { whole, progress: page.progress } : null);
+  if (full && !more) await endFullPull(tx, writer);
+  if (!more) await repair(tx, writer, page.purgedThrough);
+  if (full) await fullPullProgress.write(tx, more ? progress : null);
   await syncCursor.write(tx, page.cursor);
   tx.announce('sync');
 }

@@ -5,6 +5,7 @@ import type { SyncOutcome } from '@/lib/sync/status';
 import { perAccount, type AccountContext } from '../context';
 import { connectBackend, isPause } from './backend';
 import { downloadImages, imagesAreWaiting, uploadImages } from './images';
+import { queuePlace } from './place';
 import { pull } from './pull';
 import { push } from './push';
 import type { Cycle } from './types';
@@ -45,7 +46,7 @@ async function runCycle(cycle: Cycle): Promise<boolean> {
   return imagesAreWaiting(cycle);
 }
 
-export interface SyncOptions {
+interface SyncOptions {
   signal?: AbortSignal;
   /** A timed check, which does not offer again what the server has refused. */
   routine?: boolean;
@@ -60,6 +61,7 @@ export async function syncNow(
   const cycle = { context, refused, backend: connectBackend(context, signal) };
   try {
     if (!routine) await turns.runExclusive(() => refused.clear());
+    await queuePlace(context, routine);
     let again = true;
     while (again) again = await turns.runExclusive(() => runCycle(cycle));
   } catch (error) {
