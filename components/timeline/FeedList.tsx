@@ -100,7 +100,6 @@ export function FeedList({
     <View className="flex-1">
       <List
         ref={list}
-        testID="feed"
         underMainButton
         data={rows}
         extraData={selected}

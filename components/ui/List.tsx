@@ -23,7 +23,8 @@ export function List<Item>({ underMainButton, contentContainerStyle, ...rest }: 
       style={FILL}
       {...(rest as LegendListProps<Item>)}
       contentContainerStyle={{
-        paddingHorizontal: GUTTER,
+        paddingLeft: GUTTER,
+        paddingRight: GUTTER,
         paddingTop: 8,
         paddingBottom,
         ...StyleSheet.flatten(contentContainerStyle),
