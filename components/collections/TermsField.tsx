@@ -24,8 +24,11 @@ interface Props {
   ref?: Ref<TermsFieldHandle>;
 }
 
-/** A comma ends a term, unless a quote is still open. */
-const endsTerm = (text: string) => /[,;，、،]$/.test(text) && text.split(/["“”]/).length % 2 === 1;
+const ONE_LINE = { minHeight: 48 };
+
+/** A line end finishes what is before it, and so does a comma unless a quote is still open. */
+const endsTerm = (text: string) =>
+  text.includes('\n') || (/[,;，、،]$/.test(text) && text.split(/["“”]/).length % 2 === 1);
 
 /** Turns typed or pasted words into chips. What it cannot take stays in the field, with the reason. */
 export function TermsField({
@@ -68,10 +71,14 @@ export function TermsField({
               })
             : error
         }
+        // A single-line field would turn a pasted list into one long phrase.
+        multiline
+        numberOfLines={1}
+        style={ONE_LINE}
+        submitBehavior="submit"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="enter"
-        blurOnSubmit={false}
         onChangeText={(text) => {
           setTyped(text);
           setProblem(undefined);

@@ -1,15 +1,8 @@
 import { deleteEntries } from '@/db/diary/tombstones';
 import { findPost } from '@/db/posts';
-import {
-  collect,
-  DAY,
-  diaryTexts,
-  openReader,
-  summaryOf,
-  textsIn,
-} from '@/test/support/collections';
+import { collect, DAY, diaryTexts, summaryOf, textsIn } from '@/test/support/collections';
 import { makePost } from '@/test/support/posts';
-import { standInForEachTest } from '@/test/support/standIn';
+import { accountOnNetwork } from '@/test/support/onNetwork';
 import { saveNote } from '../diary/annotations';
 import { archivePost } from '../diary/archive';
 import { refreshAll } from '../refresh/refresh';
@@ -19,10 +12,9 @@ import { deleteCollection } from './remove';
 import { runCollection, setPaused } from './save';
 import { previewMatches } from './storedMatches';
 
-const x = standInForEachTest();
+const x = accountOnNetwork();
 let reader;
-beforeEach(async () => void (reader = await openReader(x)));
-afterEach(() => reader.close());
+beforeEach(() => void (reader = x.account));
 
 async function arrive(...texts) {
   const posts = texts.map((text) => x.network.addPost({ author: 'ada', text }));

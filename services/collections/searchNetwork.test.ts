@@ -1,17 +1,16 @@
-import { collect, DAY, openReader, summaryOf, textsIn } from '@/test/support/collections';
-import { standInForEachTest } from '@/test/support/standIn';
+import { collect, DAY, summaryOf, textsIn } from '@/test/support/collections';
+import { accountOnNetwork } from '@/test/support/onNetwork';
 import { refreshAll } from '../refresh/refresh';
 import { dismissGaps } from './offers';
 import { runCollection, setPaused } from './save';
 import { searchNetwork } from './searchNetwork';
 
-const x = standInForEachTest();
+const x = accountOnNetwork();
 let reader;
-beforeEach(async () => {
-  reader = await openReader(x);
+beforeEach(() => {
+  reader = x.account;
   x.network.addUser({ handle: 'stranger', followed: false });
 });
-afterEach(() => reader.close());
 
 function post(text) {
   x.time += 1000;

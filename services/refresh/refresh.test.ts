@@ -1,13 +1,12 @@
 import { lastAutomaticRun } from '@/db/collections/lastRun';
-import { collect, openReader, textsIn } from '@/test/support/collections';
-import { standInForEachTest } from '@/test/support/standIn';
+import { collect, textsIn } from '@/test/support/collections';
+import { accountOnNetwork } from '@/test/support/onNetwork';
 import { refreshFeed } from '../timeline/refresh';
 import { refreshAll } from './refresh';
 
-const x = standInForEachTest();
+const x = accountOnNetwork();
 let reader;
-beforeEach(async () => void (reader = await openReader(x)));
-afterEach(() => reader.close());
+beforeEach(() => void (reader = x.account));
 
 const lastRun = () => reader.db.read(lastAutomaticRun.read);
 

@@ -1,24 +1,8 @@
 import { describeCollection } from '@/db/collections/read';
 import { BLANK_SETTINGS } from '@/lib/collections/rules';
 import { saveCollection } from '@/services/collections/save';
-import { openTestAccount } from './account';
 
 export const DAY = 24 * 60 * 60_000;
-
-/** An account that calls the stand-in of `standInForEachTest` directly, on the stand-in's clock. */
-export async function openReader(x, overrides = {}) {
-  const context = await openTestAccount({ now: () => x.time, ...overrides });
-  const callNetwork = (path, { signal } = {}) =>
-    fetch(x.network.url + path, {
-      signal,
-      headers: { authorization: `Bearer ${x.network.tokenFor()}` },
-    });
-  return {
-    ...context,
-    user: { ...context.user, id: x.me },
-    session: { ...context.session, callNetwork },
-  };
-}
 
 export const collect = (context, terms, { id, ...more } = {}) =>
   saveCollection(context, { id, settings: { ...BLANK_SETTINGS, name: 'Topic', terms, ...more } });
