@@ -8,6 +8,15 @@ import { createStorage } from './stores';
 /** For backends that have no network: `fetch` refuses this port without connecting. */
 const NOWHERE = 'http://127.0.0.1:9';
 
+export const WITHOUT_NETWORK = {
+  PORT: '0',
+  ALLOWED_USERS: '*',
+  X_CLIENT_ID: 'test',
+  X_API_URL: NOWHERE,
+  X_WEB_URL: NOWHERE,
+  X_MEDIA_URL: NOWHERE,
+};
+
 /** A real `Session`. `fetch` may be wrapped, to drop requests or replies. */
 export function sessionFor(url, credentials, options = {}) {
   const { signal = new AbortController().signal, onLost = () => {}, ...link } = options;
@@ -33,15 +42,10 @@ export const linkTo = (url, overrides = {}) => ({
 export async function startBackend({ storage, env, settings, now, logStream } = {}) {
   const place = storage ?? (await createStorage({ inMemory: true }));
   const configured = readSettings({
-    PORT: '0',
+    ...WITHOUT_NETWORK,
     LOG_LEVEL: logStream ? 'debug' : 'silent',
     DATA_DIR: place.dataDir,
     SERVER_SECRET: 'a secret for tests only',
-    ALLOWED_USERS: '*',
-    X_CLIENT_ID: 'test',
-    X_API_URL: NOWHERE,
-    X_WEB_URL: NOWHERE,
-    X_MEDIA_URL: NOWHERE,
     ...env,
   });
   const { app, backend } = await buildApp(

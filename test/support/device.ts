@@ -1,7 +1,6 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
-import { startNetwork } from '@/dev/network';
 import { createObservable } from '@/lib/observable';
 import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { APP_RETURN } from '@/protocol/routes';
@@ -9,6 +8,7 @@ import { createAccounts } from '@/services/accounts/accounts';
 import { memoryImages } from './account';
 import { linkTo, startBackend } from './backend';
 import { connect } from './connection';
+import { startServers } from './servers';
 
 /** Walks the stand-in's sign-in page and the backend's callback. A null login cancels. */
 export async function prove(network, config, state, login) {
@@ -95,13 +95,8 @@ export function serversForEachTest(options = {}) {
   beforeEach(async () => {
     servers.ahead = 0;
     const now = () => Date.now() + servers.ahead;
-    servers.network = await startNetwork({ now, rateLimits: false });
-    servers.backend = await startBackend({
-      ...options,
-      now,
-      env: { ...servers.network.env, ...options.env },
-    });
+    Object.assign(servers, await startServers({ network: { now }, backend: { ...options, now } }));
   });
-  afterEach(() => Promise.all([servers.backend.close(), servers.network.close()]));
+  afterEach(() => servers.close());
   return servers;
 }

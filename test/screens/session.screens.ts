@@ -1,0 +1,25 @@
+import { expect, signIn, test } from '../support/browser/screens';
+
+test('welcome', async ({ page, shoot }) => {
+  await page.goto('/');
+  await expect(page.getByRole('button', { name: 'Connect account' })).toBeVisible();
+  await shoot('welcome');
+
+  await page.getByRole('button', { name: 'Connect account' }).click();
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await expect(page.getByText("Sign-in didn't complete")).toBeVisible();
+  await shoot('incomplete');
+});
+
+test('leaving', async ({ page, network, shoot }) => {
+  await signIn(page);
+  await page.goto('/settings');
+  await page.getByRole('button', { name: 'Delete local data' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await shoot('delete-local-data');
+
+  network.revokeTokens();
+  await page.goto('/messages');
+  await expect(page.getByRole('button', { name: 'Open diary' })).toBeVisible();
+  await shoot('lost');
+});
