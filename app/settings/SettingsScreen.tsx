@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { LockRow } from '@/components/lock/LockRow';
+import { AccountRows } from '@/components/session/AccountRows';
 import { AccountCard } from '@/components/settings/AccountCard';
 import { SyncRows } from '@/components/sync/SyncRows';
 import { Body } from '@/components/ui/Body';
@@ -49,14 +50,16 @@ export default function SettingsScreen() {
             onPress={() => go('BackgroundRefresh')}
           />
           <Row
-            icon="glasses"
+            icon="library"
             label={t('settings.readLater.label')}
             hint={t('settings.readLater.hint')}
             onPress={() => go('ReadLater')}
           />
           <UsageRow />
         </Section>
-        <Section title={t('settings.sections.account')}></Section>
+        <Section title={t('settings.sections.account')}>
+          <AccountRows />
+        </Section>
       </Body>
     </Screen>
   );

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { OutboxBanner } from '@/components/compose/OutboxBanner';
 import { FeedPane } from '@/components/timeline/FeedPane';
 import { FilterBar } from '@/components/timeline/FilterBar';
 import { FiltersSheet } from '@/components/timeline/FiltersSheet';
@@ -64,6 +65,7 @@ export default function TimelineScreen() {
       }
     >
       <LimitBanner />
+      <OutboxBanner />
       <View className="flex-row items-center gap-2 px-3 pt-2.5">
         <Segments
           options={FEEDS.map((value) => ({ value, label: t(`timeline.feeds.${value}`) }))}

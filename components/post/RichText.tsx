@@ -14,6 +14,7 @@ interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
 /** What a person wrote, in its own direction, with its entities linked and its matches marked. */
 export function RichText({ text, entities = [], highlights = [], ...rest }: Props) {
   const { follow } = usePostActions();
+  const linked = rest.tone === 'onAccent' ? 'underline' : 'text-accent-ink';
   return (
     <Text {...rest} direction={directionOf(text)}>
       {spansOf(text, entities, highlights).map(({ start, end, entity, highlighted }, index) =>
@@ -23,7 +24,7 @@ export function RichText({ text, entities = [], highlights = [], ...rest }: Prop
             role={entity && 'link'}
             testID={highlighted ? 'highlight' : undefined}
             onPress={entity && (() => follow(entity))}
-            className={`${highlighted ? 'rounded bg-warn-soft text-warn' : 'text-accent-ink'} ${entity?.kind === 'link' ? 'font-bold' : 'font-black'}`}
+            className={`${highlighted ? 'rounded bg-warn-soft text-warn' : linked} ${entity?.kind === 'link' ? 'font-bold' : 'font-black'}`}
           >
             {text.slice(start, end)}
           </Span>

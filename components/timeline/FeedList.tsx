@@ -7,10 +7,11 @@ import { useReading } from '@/hooks/useFeed';
 import { useOnScreen, useOpenBeside } from '@/hooks/usePanes';
 import type { Observable } from '@/lib/observable';
 import type { TimelineFilter } from '@/lib/timeline/filter';
-import { gapIdOf, openingOf, rowKind, type Feed, type Row } from '@/lib/timeline/rows';
+import { gapIdOf, nearestRow, openingOf, rowKind, type Feed, type Row } from '@/lib/timeline/rows';
 import { primeAround, useLoadOlderMutation } from '@/store/timeline';
 import { List } from '../ui/List';
 import { Text } from '../ui/Text';
+import { ContinuePill } from './ContinuePill';
 import { FeedEnd } from './FeedEnd';
 import { GapRow } from './GapRow';
 import { NewPostsPill } from './NewPostsPill';
@@ -119,6 +120,7 @@ export function FeedList({
       />
       <View pointerEvents="box-none" className="absolute inset-x-3 top-2 items-center gap-2">
         <NewPostsPill feed={feed} oldestFirst={filter.oldestFirst} onJump={jumpTo} />
+        {feed === 'home' && <ContinuePill onJump={(id) => jumpTo(nearestRow(rows, id) ?? id)} />}
       </View>
     </View>
   );

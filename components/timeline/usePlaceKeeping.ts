@@ -32,7 +32,8 @@ export function usePlaceKeeping(reading: Reading, list: RefObject<LegendListRef 
     const moved =
       last.current &&
       (last.current.key !== first.key || Math.abs(last.current.offset - first.offset) >= 1);
-    if (moved || !reading.place()) reading.moveTo(first.key, first.offset);
+    if (moved) reading.moveTo(first.key, -first.offset);
+    else if (!reading.place()) reading.moveTo(first.key, -first.offset, 0);
     last.current = first;
   }
 

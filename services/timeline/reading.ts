@@ -43,8 +43,8 @@ function createReading({ db, now }: AccountContext, feed: Feed) {
         place = await readingPlace(feed).read(reader);
         seen.set(await newestSeen(feed).read(reader));
       })),
-    moveTo(id: string, offset: number) {
-      place = batch().place = { id, offset, at: now() };
+    moveTo(id: string, offset: number, at = now()) {
+      place = batch().place = { id, offset, at };
     },
     see(id: string) {
       if (compareIds(id, seen.get() ?? '') > 0) seen.set((batch().seen = id));
