@@ -18,12 +18,14 @@ export function useAppLock() {
   const leftAt = useRef<number | null>(null);
   const asking = useRef(false);
 
-  async function unlock() {
+  function unlock() {
     if (asking.current) return;
     asking.current = true;
-    // Removing the device's passcode took that passcode, and must not shut its owner out for good.
-    if ((await ask()) !== 'refused') setLocked(false);
-    asking.current = false;
+    void ask().then((answer) => {
+      asking.current = false;
+      // Removing the device's passcode took that passcode, and must not shut its owner out for good.
+      if (answer !== 'refused') setLocked(false);
+    });
   }
 
   const follow = useEffectEvent((state: AppStateStatus) => {
@@ -37,9 +39,9 @@ export function useAppLock() {
     const away = Date.now() - leftAt.current;
     leftAt.current = null;
     if (away >= 0 && away < GRACE_MS) setLocked(false);
-    else void unlock();
+    else unlock();
   });
-  const greet = useEffectEvent(() => locked && void unlock());
+  const greet = useEffectEvent(() => locked && unlock());
 
   useEffect(() => {
     greet();

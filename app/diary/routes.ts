@@ -5,4 +5,7 @@ export type DiaryParams = {
   DiaryEntry: { postId: string };
 };
 
-export const diaryRoutes: Routes<DiaryParams> = {};
+export const diaryRoutes: Routes<DiaryParams> = {
+  Diary: { path: 'diary', load: () => import('./DiaryScreen') },
+  DiaryEntry: { path: 'diary/:postId', load: () => import('./EntryScreen') },
+};

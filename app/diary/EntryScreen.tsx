@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+import { Annotations } from '@/components/diary/Annotations';
+import { EntryCollections } from '@/components/diary/EntryCollections';
+import { Snapshot } from '@/components/diary/Snapshot';
+import { Banner } from '@/components/ui/Banner';
+import { Body } from '@/components/ui/Body';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { Loaded } from '@/components/ui/Loaded';
+import { Screen } from '@/components/ui/Screen';
+import { useArchive } from '@/hooks/useArchive';
+import { useGo } from '@/hooks/useGo';
+import { useEntryQuery } from '@/store/diary';
+
+export default function EntryScreen({ postId }: { postId: string }) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const { remove } = useArchive();
+  // Drafts are stored without an announcement, so a cached entry may lack the latest.
+  const opened = useEntryQuery(postId, { refetchOnMountOrArgChange: true });
+  const post = opened.data?.entry?.post;
+
+  async function deleteAndLeave() {
+    if (await remove(postId)) go.back();
+  }
+
+  return (
+    <Screen
+      title={t('diary.entry.title')}
+      actions={
+        post && (
+          <>
+            <IconButton
+              icon="chatbubbles-outline"
+              label={t('diary.entry.discussion')}
+              onPress={() => go('Post', { id: post.id })}
+            />
+            <IconButton
+              icon="trash-outline"
+              label={t('diary.remove.action')}
+              onPress={deleteAndLeave}
+            />
+          </>
+        )
+      }
+    >
+      <Loaded query={opened}>
+        {({ entry }) =>
+          entry ? (
+            <Body key={entry.postId}>
+              {entry.deleted && (
+                <Banner icon="alert-circle" tint="warn" text={t('diary.entry.deletedElsewhere')} />
+              )}
+              <Snapshot entry={entry} />
+              {!entry.deleted && <EntryCollections entry={entry} />}
+              <Annotations entry={entry} />
+            </Body>
+          ) : (
+            <EmptyState
+              icon="bookmark-outline"
+              title={t('diary.entry.goneTitle')}
+              hint={t('diary.entry.goneHint')}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,78 @@
+import type { LegendListRef } from '@legendapp/list/react-native';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { DiaryFilter, ListedEntry } from '@/lib/diary/types';
+import { formatTime } from '@/locales/format';
+import { useDiaryInfiniteQuery } from '@/store/diary';
+import { Banner } from '../ui/Banner';
+import { List } from '../ui/List';
+import { ErrorState, Loading } from '../ui/Loaded';
+import { SectionTitle } from '../ui/Section';
+import { EntryCard } from './EntryCard';
+
+const FILL = { flexGrow: 1 };
+
+interface Props {
+  filter: DiaryFilter;
+  query?: string;
+  header?: ReactNode;
+  empty: ReactElement;
+  renderFooter?: (entry: ListedEntry) => ReactNode;
+}
+
+/** Entries, read from the database a page at a time. */
+export function EntryList({ filter, query = '', header, empty, renderFooter }: Props) {
+  const { t } = useTranslation();
+  // `data` keeps the last results until the next arrive, so typing never blanks the list.
+  const { data, error, refetch, hasNextPage, fetchNextPage } = useDiaryInfiniteQuery({
+    filter,
+    query,
+  });
+  const list = useRef<LegendListRef>(null);
+  const view = JSON.stringify([filter, query]);
+  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!data) return <Loading />;
+
+  const entries = data.pages.flatMap((page) => page.entries);
+  const rows = entries.map((entry, index) => {
+    const above = entries[index - 1];
+    // A collection is in the order of its own additions, which months of archiving would not follow.
+    const opensMonth =
+      filter.kind !== 'collection' && !(above && isSameMonth(above.archivedAt, entry.archivedAt));
+    return { entry, opensMonth };
+  });
+
+  return (
+    <List
+      ref={list}
+      data={rows}
+      keyExtractor={({ entry }) => entry.postId}
+      renderItem={({ item: { entry, opensMonth } }) => (
+        <View>
+          {opensMonth && (
+            <SectionTitle className="pb-2.5 pt-2">
+              {formatTime(entry.archivedAt, 'month')}
+            </SectionTitle>
+          )}
+          <EntryCard entry={entry} query={query} renderFooter={renderFooter} />
+        </View>
+      )}
+      onEndReached={() => hasNextPage && void fetchNextPage()}
+      onEndReachedThreshold={2}
+      contentContainerStyle={rows.length === 0 ? FILL : undefined}
+      ListHeaderComponent={
+        <>
+          {header}
+          {data.pages[0]?.catchingUp && (
+            <Banner icon="hourglass" text={t('diary.catchingUp')} className="mb-2" />
+          )}
+        </>
+      }
+      ListEmptyComponent={empty}
+    />
+  );
+}
