@@ -3,7 +3,7 @@ import { NO_REACTIONS, type Reactions } from '@/lib/reactions';
 import type { Reader, Transaction } from './database';
 import { reactions } from './schema/reactions';
 
-export async function reactionsTo(reader: Reader, postId: string): Promise<Reactions> {
+async function reactionsTo(reader: Reader, postId: string): Promise<Reactions> {
   const [row] = await reader.select().from(reactions).where(eq(reactions.postId, postId));
   return row ?? NO_REACTIONS;
 }

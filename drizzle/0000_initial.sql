@@ -74,8 +74,7 @@ CREATE TABLE `drafts` (
 );
 --> statement-breakpoint
 CREATE INDEX `drafts_by_time` ON `drafts` (`updatedAt`);--> statement-breakpoint
-CREATE INDEX `drafts_by_queue` ON `drafts` (`queuedAt`);--> statement-breakpoint
-CREATE INDEX `drafts_by_conversation` ON `drafts` (`conversationId`);--> statement-breakpoint
+CREATE INDEX `drafts_by_queue` ON `drafts` (`queuedAt`,`updatedAt`);--> statement-breakpoint
 CREATE TABLE `annotations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`diaryEntryId` text NOT NULL,

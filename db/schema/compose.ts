@@ -19,7 +19,6 @@ export const drafts = sqliteTable(
   },
   (table) => [
     index('drafts_by_time').on(table.updatedAt),
-    index('drafts_by_queue').on(table.queuedAt),
-    index('drafts_by_conversation').on(table.conversationId),
+    index('drafts_by_queue').on(table.queuedAt, table.updatedAt),
   ],
 );
