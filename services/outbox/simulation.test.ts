@@ -30,8 +30,9 @@ async function startUnluckyPhone(random) {
         await mayCrash(0.003);
         return disk[method](...args);
       };
-    const connection = { query: fragile('query'), exec: fragile('exec'), close: async () => {} };
-    const account = await x.open(undefined, { connection });
+    const connection = { query: fragile('query'), exec: fragile('exec') };
+    // An account that has crashed would never finish closing.
+    const account = await x.open(undefined, { connection, close() {} });
     const { callNetwork } = account.session;
     account.session.callNetwork = async (...call) => {
       await mayCrash(0.02);
