@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { serve } from '@/server/serve';
 import { readSettings, type Settings } from '@/server/settings';
 import { LOGINS, startNetwork } from './network';
+import { READ_LATER_TOKEN, startReadLater } from './readLater';
 
 interface Options {
   /** A folder of its own within `DATA_DIR`, so that a demo never touches real data. */
@@ -27,7 +28,7 @@ export async function startDemo({ folder, env: overrides, settings }: Options) {
   };
   const { host, port, publicUrl } = readSettings({ ...env, X_CLIENT_ID: 'given by the stand-in' });
 
-  // Cached posts hold their pictures' addresses, so the stand-in keeps its port across restarts.
+  // Cached posts hold their pictures' addresses, so the stand-ins keep their ports across restarts.
   const networkPort = port && port + (port > 50_000 ? -10_000 : 10_000);
   const network = await startNetwork({
     world: 'sample',
@@ -39,8 +40,17 @@ export async function startDemo({ folder, env: overrides, settings }: Options) {
       redirectUris: [`${publicUrl}/auth/callback`],
     }),
   });
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void network.close());
-  return serve({ ...readSettings({ ...env, ...network.env }), ...settings });
+  const readLater = await startReadLater({ port: networkPort && networkPort + 1 });
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    process.once(signal, () => void Promise.all([network.close(), readLater.close()]));
+  }
+
+  const { url } = await serve({ ...readSettings({ ...env, ...network.env }), ...settings });
+  console.log(`\nTuckbird is at ${url}\n`);
+  console.log(
+    `To try "Save link", connect Readeck at ${readLater.url} with the token ${READ_LATER_TOKEN}`,
+  );
+  return url;
 }
 
 export function refuseToStart({ message }: Error): never {

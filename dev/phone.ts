@@ -15,13 +15,13 @@ async function main() {
   const given = process.env.HOST?.trim();
   const host = given && given !== '0.0.0.0' ? given : localAddress();
   const port = process.env.PORT?.trim() || '8789';
-  const { url } = await startDemo({
+  const url = await startDemo({
     folder: 'demo-phone',
     env: { HOST: host, PORT: port, PUBLIC_URL: `http://${host}:${port}` },
     // Expo Go has a scheme of its own.
     settings: { extraReturnSchemes: ['exp'] },
   });
-  console.log(`The demo's backend is at ${url}. Anyone who can reach it can use the test logins.`);
+  console.log('Anyone on this network can use the test logins while this runs.');
   startExpo(process.argv.slice(2), {
     EXPO_PUBLIC_SERVER_URL: url,
     REACT_NATIVE_PACKAGER_HOSTNAME: host,

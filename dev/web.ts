@@ -8,9 +8,9 @@ const HOST = '127.0.0.1';
 
 /** The web app finds its backend at its own origin, so one port fronts both it and Metro. */
 async function main() {
-  const port = Number(process.env.PORT) || 8790;
+  const port = Number(process.env.PORT) || 8791;
   const [backendPort, metroPort] = [String(port + 1), String(port + 2)];
-  const { url } = await startDemo({
+  await startDemo({
     folder: 'demo-dev',
     env: { HOST, PORT: backendPort, PUBLIC_URL: `http://${HOST}:${port}` },
   });
@@ -29,7 +29,7 @@ async function main() {
   await front.listen({ host: HOST, port });
   process.once('SIGTERM', () => void front.close());
 
-  console.log(`Tuckbird is at ${url}. The address that Expo prints has no backend.`);
+  console.log('Open the first address above. The one that Expo prints has no backend.');
   startExpo(['--localhost', '--port', metroPort], {});
 }
 
