@@ -5,7 +5,7 @@ import { postsReply } from './includes';
 import { invalid } from './problems';
 import type { Query } from './selection';
 
-export interface PageSize {
+interface PageSize {
   min: number;
   max?: number;
   usual: number;

@@ -51,6 +51,7 @@ export const media: Endpoint[] = [
       const { id, key } = addMedia(world, { width, height, upload });
       return {
         data: { id, media_key: key, size: bytes.length, expires_after_secs: LIFETIME / SECOND },
+        meta: {},
       };
     },
   },

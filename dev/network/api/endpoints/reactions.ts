@@ -56,7 +56,7 @@ const REACTIONS: Reaction[] = [
       );
       if (on && !repost) addPost(world, { author: viewer, repost: original });
       if (!on && repost) deletePost(world, repost);
-      return { retweeted: on };
+      return { retweeted: on, rest_id: on ? original.id : undefined };
     },
   },
   {
