@@ -17,7 +17,7 @@ import type { UserRef, World } from './world/types';
 
 export { LOGINS };
 
-export interface NetworkOptions {
+interface NetworkOptions {
   /** Loopback by default. */
   host?: string;
   /** A free port by default. */

@@ -1,7 +1,7 @@
 import type { Look } from '../pictures/avatars';
 import type { Scene } from '../pictures/scenes';
 
-export type Access = 'full' | 'selfServe' | 'noMessages';
+type Access = 'full' | 'selfServe' | 'noMessages';
 
 export interface User {
   id: string;
