@@ -1,3 +1,4 @@
+import { purge } from '@/server/sync/purge';
 import { startBackend } from '@/test/support/backend';
 import { collect, DAY, textsIn } from '@/test/support/collections';
 import { accountOnNetwork } from '@/test/support/onNetwork';
@@ -36,6 +37,7 @@ test('Case (Sync): a removed post stays out through refreshes, edits and 31 days
   expect(await settle(id)).toEqual([[], []]);
 
   x.time += 31 * DAY;
+  await purge(backend);
   await settle(id);
   expect(await tablet.connection.query('select id from collection_items', [])).toEqual([]);
   x.network.addPost({ author: 'bo', repost: post });
