@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import { i18n } from '@/locales/i18n';
 import type { NotificationCentre } from './types';
@@ -17,6 +18,7 @@ export const notifier: NotificationCentre = {
     await createChannel();
     return (await Notifications.requestPermissionsAsync()).granted;
   },
+  openSettings: () => void openSettings(),
   async notify(title, body, collectionId) {
     if (!(await notifier.isAllowed())) return;
     await createChannel();

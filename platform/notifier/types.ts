@@ -7,6 +7,8 @@ export interface Notifier {
 export interface NotificationCentre extends Notifier {
   isAllowed(): Promise<boolean>;
   askPermission(): Promise<boolean>;
+  /** A page cannot open its browser's settings. */
+  openSettings?: () => void;
   /** Reports each tap once, including the one that launched the app. */
   onOpen(listener: (collectionId: string) => void): () => void;
 }

@@ -1,0 +1,17 @@
+import { CollectionForm } from '@/components/collections/CollectionForm';
+import { WithCollection } from '@/components/collections/WithCollection';
+import { settingsFromSearch } from '@/lib/collections/fromSearch';
+
+export default function CollectionEditorScreen({ id, term = '' }: { id?: string; term?: string }) {
+  if (!id) return <CollectionForm initial={settingsFromSearch(term)} />;
+  return (
+    <WithCollection id={id}>
+      {({ name, type, terms, excludedTerms, matchMode, searchNetwork }) => (
+        <CollectionForm
+          id={id}
+          initial={{ name, type, terms, excludedTerms, matchMode, searchNetwork }}
+        />
+      )}
+    </WithCollection>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { CollectionCard } from '@/components/collections/CollectionCard';
+import { Body } from '@/components/ui/Body';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { List } from '@/components/ui/List';
+import { Loaded } from '@/components/ui/Loaded';
+import { MainButton } from '@/components/ui/MainButton';
+import { Screen } from '@/components/ui/Screen';
+import { useGo } from '@/hooks/useGo';
+import { useCollectionsQuery } from '@/store/collections';
+import { showFailure } from '@/store/overlays';
+import { useRefreshMutation } from '@/store/refresh';
+
+export default function CollectionsScreen() {
+  const { t } = useTranslation();
+  const go = useGo();
+  const query = useCollectionsQuery();
+  const [refreshAll, { isLoading: refreshing }] = useRefreshMutation();
+  const refresh = () => void refreshAll().unwrap().catch(showFailure);
+  return (
+    <Screen
+      title={t('collections.title')}
+      subtitle={t('collections.subtitle')}
+      actions={
+        <IconButton
+          icon="refresh"
+          label={t('common.refresh')}
+          busy={refreshing}
+          onPress={refresh}
+        />
+      }
+    >
+      <Loaded query={query}>
+        {(collections) =>
+          collections.length === 0 ? (
+            <Body>
+              <EmptyState
+                icon="albums"
+                title={t('collections.empty.title')}
+                hint={t('collections.empty.hint')}
+              />
+            </Body>
+          ) : (
+            <List
+              underMainButton
+              data={collections}
+              estimatedItemSize={124}
+              keyExtractor={({ id }) => id}
+              renderItem={({ item }) => <CollectionCard collection={item} />}
+              refreshing={refreshing}
+              onRefresh={refresh}
+            />
+          )
+        }
+      </Loaded>
+      <MainButton icon="add" label={t('collections.new')} onPress={() => go('CollectionEditor')} />
+    </Screen>
+  );
+}

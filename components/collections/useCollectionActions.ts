@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+import type { Collection } from '@/db/schema/collections';
+import { useGo } from '@/hooks/useGo';
+import {
+  useDeleteCollectionMutation,
+  useRemoveFromCollectionMutation,
+  useRestoreToCollectionMutation,
+} from '@/store/collections';
+import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
+
+export function useCollectionActions({ id, name, terms }: Collection) {
+  const { t } = useTranslation();
+  const go = useGo();
+  const [deleteCollection] = useDeleteCollectionMutation();
+  const [remove] = useRemoveFromCollectionMutation();
+  const [restore] = useRestoreToCollectionMutation();
+
+  async function removePost(postId: string) {
+    const membership = { collectionId: id, postId };
+    const { error } = await remove(membership);
+    if (error) return showFailure(error);
+    const undo = () => restore(membership).unwrap().catch(showFailure);
+    showToast({
+      text: t('collections.detail.removed'),
+      action: { label: t('common.undo'), onPress: undo },
+    });
+  }
+
+  const deletion = (withGathered: boolean): Menu['items'][number] => ({
+    icon: withGathered ? 'trash' : 'trash-outline',
+    danger: true,
+    label: t(`collections.delete.${withGathered ? 'withPosts' : 'action'}`),
+    hint: t(`collections.delete.${withGathered ? 'withPostsHint' : 'keepHint'}`),
+    async onPress() {
+      const { error } = await deleteCollection({ id, withGathered });
+      if (error) return showFailure(error);
+      go('Collections');
+      showToast({ text: t('collections.delete.done') });
+    },
+  });
+
+  const askToDelete = () =>
+    showMenu({
+      title: t('collections.delete.title', { name }),
+      message: t('collections.delete.message'),
+      // A manual collection that has terms was once smart, and may hold gathered posts.
+      items: (terms.length > 0 ? [false, true] : [false]).map(deletion),
+    });
+
+  return { removePost, askToDelete };
+}
