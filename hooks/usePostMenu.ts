@@ -1,9 +1,9 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Linking } from 'react-native';
 import { permalink, readableLink } from '@/lib/post/addresses';
 import { linksOf } from '@/lib/post/facts';
 import type { Post } from '@/lib/post/types';
 import { i18n } from '@/locales/i18n';
+import { openLink } from '@/platform/links';
 import { shareLink } from '@/platform/shareLink';
 import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
 import { useAccount } from './useAccount';
@@ -15,9 +15,6 @@ async function copyLink(url: string) {
     showToast({ text: i18n.t('discussion.menu.copied'), icon: 'copy' });
   else showFailure({ kind: 'unexpected' });
 }
-
-/** Unlike an in-app browser, this lets X's own app take the link. */
-const openOutside = (url: string) => Linking.openURL(url);
 
 /** Opens a post's "more" sheet. */
 export function usePostMenu() {
@@ -32,7 +29,7 @@ export function usePostMenu() {
 
     const items: Menu['items'] = [
       { icon: 'copy', label: i18n.t('discussion.menu.copy'), onPress: withAddress(copyLink) },
-      { icon: 'open', label: i18n.t('discussion.menu.open'), onPress: withAddress(openOutside) },
+      { icon: 'open', label: i18n.t('discussion.menu.open'), onPress: withAddress(openLink) },
     ];
     if (shareLink) {
       const label = i18n.t('discussion.menu.share');

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { DiscussionState } from '@/hooks/useDiscussion';
 import { rowsOf, type DiscussionRow } from '@/lib/discussion/rows';
 import type { Discussion } from '@/lib/discussion/types';
@@ -13,8 +13,8 @@ import { Linked, ReplyRow, ThreadStart } from './ThreadRows';
 
 const TABS = ['thread', 'reactions'] as const;
 
-/** How much of the parent shows above the opened post. */
-const PEEK = 180;
+/** The share of the window that earlier posts take above the opened one. */
+const PEEK = 1 / 3;
 
 interface Props {
   discussion: Discussion;
@@ -53,6 +53,7 @@ function RowContent({ row, discussion, state }: Props & { row: DiscussionRow }) 
 }
 
 export function DiscussionList({ discussion, state }: Props) {
+  const { height } = useWindowDimensions();
   const rows = rowsOf(discussion, state.tab);
   const [opensAt] = useState(() => rows.findIndex((row) => row.type === 'focus'));
   return (
@@ -61,7 +62,7 @@ export function DiscussionList({ discussion, state }: Props) {
       extraData={state}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      initialScrollIndex={opensAt > 0 ? { index: opensAt, viewOffset: PEEK } : undefined}
+      initialScrollIndex={opensAt > 0 ? { index: opensAt, viewOffset: height * PEEK } : undefined}
       // Ancestors arrive above the opened post, and must not push it out of sight.
       maintainVisibleContentPosition
       refreshing={state.refreshing}

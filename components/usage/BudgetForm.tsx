@@ -53,7 +53,6 @@ export function BudgetForm({ spent }: { spent: number }) {
         )}
         <Field
           label={t('network.usage.budget')}
-          icon="logo-usd"
           inputMode="decimal"
           placeholder={fallback}
           value={typed ?? chosenBudget?.toFixed(2) ?? ''}

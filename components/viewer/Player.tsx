@@ -1,6 +1,6 @@
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useAccount';
@@ -19,8 +19,13 @@ export function Player({ item }: { item: Media }) {
     created.muted = item.kind === 'gif';
   });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
-  // A browser's player has no element to play until the view is mounted.
-  useEffect(() => player.play(), [player]);
+  // The player is ready again after each seek, which must not undo a pause.
+  const started = useRef(false);
+  useEffect(() => {
+    if (status !== 'readyToPlay' || started.current) return;
+    started.current = true;
+    player.play();
+  }, [player, status]);
 
   if (status !== 'error') return <VideoView player={player} playsInline style={FILL} />;
   return (

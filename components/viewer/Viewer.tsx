@@ -20,6 +20,7 @@ export default function Viewer({ media, index: first, onClose }: Props) {
   const { t } = useTranslation();
   const { top, bottom, left, right } = useSafeAreaInsets();
   const [index, setIndex] = useState(first);
+  const [described, setDescribed] = useState(true);
   const item = media[index];
   const marginHorizontal = Math.max(left, right) + 12;
 
@@ -35,13 +36,21 @@ export default function Viewer({ media, index: first, onClose }: Props) {
             <Slides media={media} index={index} onIndexChange={setIndex} onClose={onClose} />
           </View>
         )}
-        <View className="self-start" style={{ marginHorizontal }}>
+        <View className="flex-row self-start" style={{ marginHorizontal }}>
           <IconButton
             variant="onPicture"
             icon="close"
             label={t('common.close')}
             onPress={onClose}
           />
+          {item?.alt ? (
+            <IconButton
+              variant="onPicture"
+              icon={described ? 'information-circle' : 'information-circle-outline'}
+              label={t(`discussion.viewer.${described ? 'hide' : 'show'}Description`)}
+              onPress={() => setDescribed(!described)}
+            />
+          ) : null}
         </View>
         {/* A video sits between the buttons, so that they never cover its own controls. */}
         {item?.videoUrl ? (
@@ -50,16 +59,13 @@ export default function Viewer({ media, index: first, onClose }: Props) {
           </View>
         ) : null}
         <View className="max-w-2xl items-center gap-2 self-center" style={{ marginHorizontal }}>
-          {item?.alt ? (
+          {item?.alt && described ? (
             <ScrollView
               key={index}
               tabIndex={0}
               className="max-h-36 grow-0 rounded-control bg-black/70"
-              contentContainerClassName="gap-1 px-4 py-3"
+              contentContainerClassName="px-4 py-3"
             >
-              <Text variant="overline" tone="onPicture">
-                {t('discussion.viewer.description')}
-              </Text>
               <Text tone="onPicture" selectable>
                 {item.alt}
               </Text>

@@ -5,7 +5,7 @@ import type { Post } from '@/lib/post/types';
 import { insertMany } from '../bulk';
 import type { Reader, Transaction } from '../database';
 import { cachePosts, heldPosts, releasePosts } from '../posts';
-import { listings } from '../schema/discussion';
+import { absences, listings } from '../schema/discussion';
 
 type Row = typeof listings.$inferSelect;
 export type ListingKey = Pick<Row, 'kind' | 'subject'>;
@@ -52,5 +52,11 @@ export async function extendListing(tx: Transaction, key: ListingKey, { posts, .
 export async function dropListing(tx: Transaction, key: ListingKey) {
   await releasePosts(tx, holderOf(key));
   await tx.delete(listings).where(is(key));
+  tx.announce('discussion');
+}
+
+/** For when the post cache is emptied: a listing without its posts would pass for an empty list. */
+export async function clearListings(tx: Transaction) {
+  for (const table of [listings, absences]) await tx.delete(table);
   tx.announce('discussion');
 }

@@ -83,6 +83,14 @@ test("a busy thread shows its author's continuation at once, and pages to its en
   expect(await read(root)).toMatchObject({ unseenCount: 0, progress: { replies: 'all' } });
 });
 
+test("the middle of an author's thread opens on all of it", async () => {
+  const parts = [say('ada', '1')];
+  for (let n = 2; n <= 12; n++) parts.push(say('ada', `${n}`, parts.at(-1)));
+  const discussion = await open(parts[2]);
+  expect(discussion.ancestors.map(words)).toEqual(['1', '2']);
+  expect(outline(discussion).join()).toBe('4,5,6,7,8,9,10,11,12');
+});
+
 test('reopening reads only what is new, and the cache holds it all for offline', async () => {
   const focus = say('ben', 'Focus', say('ada', 'Root'));
   say('cy', 'Reply', focus);

@@ -4,9 +4,10 @@ import { cachePosts, findPost } from '@/db/posts';
 import type { Discussion } from '@/lib/discussion/types';
 import { failureOf, FailureError } from '@/lib/failure';
 import type { Post } from '@/lib/post/types';
+import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
 import { fetchPost } from '../network/posts';
-import { SEARCH_REACH_MS, searchRecent } from '../network/search';
+import { searchRecent } from '../network/search';
 import { extendSearch, PAGE_SIZE } from './listings';
 
 /** A lookup brings a post and its parent, so this reaches twenty ancestors. */
@@ -49,11 +50,14 @@ async function lookUp(context: AccountContext, id: string) {
   return found;
 }
 
+/** A post that is known only through a repost can lack its quote, or even its author. */
+const isWhole = (post: Post) => post.author.id !== '' && (!post.quotedId || post.quoted !== null);
+
 async function loadPost(context: AccountContext, id: string, again: boolean) {
   const cached = await context.db.read((reader) => findPost(reader, id));
   if (cached) {
     const discussion = await keep(context, id);
-    if (!again && (!cached.quotedId || discussion.post.quoted)) return discussion;
+    if (!again && isWhole(discussion.post)) return discussion;
   }
   const { posts, absence } = await lookUp(context, id);
   if (absence && !(await context.db.read((reader) => readDiscussion(reader, id))))
@@ -69,11 +73,24 @@ async function loadAncestors(context: AccountContext, id: string, from: string |
   }
 }
 
-/** Searches return the newest first, so a busy thread's own continuation would come last of all. */
-async function loadContinuation(context: AccountContext, id: string, { post }: Discussion) {
-  const { handle } = post.author;
-  const page = await searchRecent(context, `${queryFor(post)} from:${handle} to:${handle}`);
-  await keep(context, id, page.posts);
+/**
+ * The rest of an author's own thread. Among replies it would come last of all under a busy post,
+ * and one post at a time from the middle.
+ */
+async function loadContinuation(context: AccountContext, id: string, discussion: Discussion) {
+  const { post, ancestors, replies, progress } = discussion;
+  const { id: authorId, handle } = post.author;
+  const likely = post.inReplyToId
+    ? ancestors.at(-1)?.author.id === authorId
+    : progress.replies === 'some';
+  if (!likely || !handle) return discussion;
+
+  let last = post;
+  for (const { post: next } of replies)
+    if (next.inReplyToId === last.id && next.author.id === authorId) last = next;
+  const query = `conversation_id:${post.conversationId} from:${handle} to:${handle}`;
+  const page = await searchRecent(context, query, { sinceId: last.id });
+  return keep(context, id, page.posts);
 }
 
 async function loadBranches(context: AccountContext, id: string, discussion: Discussion) {
@@ -102,10 +119,8 @@ export async function loadThread(
   if (again || !before.parentAbsence) await loadAncestors(context, id, before.missingParentId);
   await extendSearch(context, { kind: 'replies', subject: id }, queryFor(before.post), 'newer');
 
-  const after = await keep(context, id);
+  const after = await loadContinuation(context, id, await keep(context, id));
   if (after.post.inReplyToId) await loadBranches(context, id, after);
-  else if (after.progress.replies === 'some' && (again || before.progress.replies !== 'some'))
-    await loadContinuation(context, id, after);
 }
 
 export async function loadOlderReplies(context: AccountContext, id: string): Promise<void> {

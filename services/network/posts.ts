@@ -21,7 +21,8 @@ export async function fetchPost(
   id: string,
   options?: CallOptions,
 ): Promise<{ post: Post; related: Post[] }> {
-  const path = `/2/tweets/${encodeURIComponent(id)}`;
+  if (!/^\d{1,19}$/.test(id)) throw new FailureError({ kind: 'postDeleted' });
+  const path = `/2/tweets/${id}`;
   const reply = await request(
     context,
     { endpoint: 'post', path, query: POST_FIELDS, subject: 'post', reads: 'postRead' },

@@ -1,0 +1,16 @@
+import { card, expect, signIn, test } from '../support/browser/screens';
+
+test.use({ backendOptions: { env: { DAILY_BUDGET: '3' } } });
+
+test('usage and limits', async ({ page, network, shoot }) => {
+  await signIn(page);
+  await expect(card(page).first()).toBeVisible();
+  await page.goto('/settings/usage');
+  await expect(page.getByText('Posts read')).toBeVisible();
+  await shoot('usage');
+  network.fail('home', { status: 429 });
+  await page.goto('/timeline');
+  await page.getByRole('button', { name: 'Refresh' }).click();
+  await expect(page.getByText('Feed paused until')).toBeVisible();
+  await shoot('paused');
+});
