@@ -10,7 +10,10 @@ import { Tap } from '../ui/Tap';
 import { ActionBar, actionStates } from './ActionBar';
 import { PostFrame, type PostFrameProps } from './PostFrame';
 
-type Props = { post: Post } & Pick<PostFrameProps, 'highlights' | 'unread' | 'selected'>;
+type Props = { post: Post } & Pick<
+  PostFrameProps,
+  'highlights' | 'unread' | 'selected' | 'inThread'
+>;
 
 /** A live post in a list: swipe right to archive it, left to reply. */
 export function PostCard({ post, ...look }: Props) {
@@ -33,7 +36,7 @@ export function PostCard({ post, ...look }: Props) {
   return (
     <View className="pb-2">
       <Swipe
-        id={`swipe-${post.id}`}
+        id={post.id}
         hints={hints}
         onSwipe={(direction) =>
           direction === 'right' ? actions.archive(post) : actions.reply(post)

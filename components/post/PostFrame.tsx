@@ -51,6 +51,8 @@ export interface PostFrameProps extends Pick<
   unread?: boolean;
   /** Open in the pane beside the list, or under the keyboard's cursor. */
   selected?: boolean;
+  /** The list shows what it replies to, so the card need not say that it is a reply. */
+  inThread?: boolean;
   /** Sits beside the name. */
   corner?: ReactNode;
   /** Sits under the post. */
@@ -63,6 +65,7 @@ export function PostFrame({
   highlights,
   unread,
   selected,
+  inThread,
   corner,
   children,
   ...pressable
@@ -109,7 +112,7 @@ export function PostFrame({
         {repost && (
           <Aside icon="repeat" tone="good" text={t('post.reposted', { name: repost.by.name })} />
         )}
-        {!repost && post.inReplyToId !== null && (
+        {!repost && !inThread && post.inReplyToId !== null && (
           <Aside icon="return-down-forward" text={t('post.replying')} />
         )}
         {text !== '' && (

@@ -57,6 +57,8 @@ export function FeedList({
   const placeKeeping = usePlaceKeeping(reading, list);
   const readMarking = useReadMarking(reading, unread, onScreen);
 
+  const newestFirst = filter.groupBy === 'none' && !filter.oldestFirst;
+
   const loadAhead = ({ index }: { index: number }) =>
     void primeAround(context, rows, Math.round(index / BLOCK) * BLOCK, 2 * BLOCK);
   useEffect(() => {
@@ -68,13 +70,22 @@ export function FeedList({
 
   // Each page is billed, so only a scroll to the old end loads one unasked.
   function onEndReached() {
-    const inTimeOrder = filter.groupBy === 'none' && !filter.oldestFirst;
-    if (inTimeOrder && hasOlder && !older.isLoading && list.current?.getState().scroll)
+    if (newestFirst && hasOlder && !older.isLoading && list.current?.getState().scroll)
       void loadOlder(feed);
   }
 
+  /** A reader who has yet to reach the top came to the gap from below, so that side stays still. */
+  function holdReadSide(gap: Row) {
+    const current = list.current?.getState().data as Row[];
+    if (newestFirst && reading.newestSeen.get() !== current[0])
+      list.current?.anchorVisibleContent({ key: current[current.indexOf(gap) + 1] });
+  }
+
   function renderRow({ item: row, type }: LegendListRenderItemProps<Row>) {
-    if (type === 'gap') return <GapRow key={row} feed={feed} untilId={gapIdOf(row)} />;
+    if (type === 'gap')
+      return (
+        <GapRow key={row} feed={feed} untilId={gapIdOf(row)} onFill={() => holdReadSide(row)} />
+      );
     if (type === 'post') return <PostRow id={row} unreadIds={unread} selected={row === selected} />;
     return (
       <Text

@@ -5,7 +5,13 @@ import { showFailure } from '@/store/overlays';
 import { useFillGapMutation } from '@/store/timeline';
 import { Button } from '../ui/Button';
 
-export function GapRow({ feed, untilId }: { feed: Feed; untilId: string }) {
+interface Props {
+  feed: Feed;
+  untilId: string;
+  onFill: () => void;
+}
+
+export function GapRow({ feed, untilId, onFill }: Props) {
   const { t } = useTranslation();
   const [fill, { isLoading }] = useFillGapMutation();
   return (
@@ -17,7 +23,10 @@ export function GapRow({ feed, untilId }: { feed: Feed; untilId: string }) {
         icon="swap-vertical"
         label={t('timeline.gap')}
         busy={isLoading}
-        onPress={() => void fill({ feed, untilId }).unwrap().catch(showFailure)}
+        onPress={() => {
+          onFill();
+          fill({ feed, untilId }).unwrap().catch(showFailure);
+        }}
         className="shrink"
       />
       <View className="h-0.5 flex-1 rounded-full bg-accent-pale" />
