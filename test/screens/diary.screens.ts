@@ -1,0 +1,61 @@
+import { subYears } from 'date-fns';
+import { addNote, addPhoto, button, openDiary } from '../support/browser/diary';
+import { card, expect, signIn, swipe, test } from '../support/browser/screens';
+
+test.use({ networkOptions: { world: 'empty' } });
+
+test('diary', async ({ page, network, shoot }) => {
+  network.addUser({ handle: 'ines_clay', name: 'Inês Barros' });
+  network.addUser({ handle: 'tomwalks', name: 'Tom Okafor' });
+  network.addPost({
+    author: 'tomwalks',
+    text: 'Walk the same street in every season before you say that you know it.',
+  });
+  network.addPost({
+    author: 'ines_clay',
+    text: 'Opened the kiln at dawn. The celadon finally broke green, on the ninth try. #pottery',
+    photos: 1,
+  });
+  await signIn(page);
+  const picture = await page.getByTestId('post-media').locator('img').getAttribute('src');
+  await openDiary(page);
+  await expect(page.getByText('Swipe right on any post')).toBeVisible();
+  await shoot('empty');
+
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await page.clock.setSystemTime(subYears(Date.now(), 1));
+  await swipe(card(page, 'Walk the same'), 'right');
+  await expect(button(page, 'Undo')).toBeHidden();
+  await page.clock.setSystemTime(Date.now());
+  await swipe(card(page, 'Opened the kiln'), 'right');
+  await openDiary(page);
+  await card(page, 'Opened the kiln')
+    .getByText(/^Archived/)
+    .click();
+  await addNote(
+    page,
+    'Nine tries. Remember this when my third glaze test comes out the colour of soup.',
+  );
+  await addPhoto(page, await (await page.request.get(picture)).body());
+  await expect(button(page, 'Undo')).toBeHidden();
+  await page.reload();
+  await expect(page.getByTestId('annotation')).toHaveCount(2);
+  await shoot('entry');
+
+  await button(page, 'Add note').click();
+  await page
+    .getByRole('textbox', { name: 'Note', exact: true })
+    .fill('Ask her how slowly she cools it');
+  await button(page, 'Save').scrollIntoViewIfNeeded();
+  await shoot('writing');
+  await button(page, 'Delete entry').click();
+  await shoot('delete');
+  await button(page.getByRole('dialog'), 'Cancel').click();
+
+  await page.goto('/diary');
+  await expect(button(page, 'On this day')).toBeVisible();
+  await shoot('list');
+  await page.getByRole('textbox', { name: 'Search diary' }).fill('cela glaze');
+  await expect(page.getByTestId('highlight')).toHaveCount(2);
+  await shoot('search');
+});

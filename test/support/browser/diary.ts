@@ -1,0 +1,18 @@
+import { expect } from '@playwright/test';
+
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
+export const openDiary = (page) => page.getByRole('tab', { name: 'Diary' }).click();
+
+export async function addNote(page, text) {
+  await button(page, 'Add note').click();
+  await page.getByRole('textbox', { name: 'Note', exact: true }).fill(text);
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('annotation').last()).toContainText(text);
+}
+
+export async function addPhoto(page, buffer) {
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
+}
