@@ -4,37 +4,42 @@ import { isPostRow, newestOf, type Row } from '@/lib/timeline/rows';
 import type { Reading } from '@/services/timeline/reading';
 
 const SETTLE_MS = 120;
+/** Rounding moves a list by a pixel or so as its rows are measured. */
+const JITTER = 2;
 
-/** The posts on screen, and where the first of them stands. */
-function lookAt(list: LegendListRef) {
-  const anchor = list.anchorVisibleContent({ hold: false });
-  const { data, end, indexByKey } = list.getState();
-  const start = anchor && indexByKey(anchor.key);
-  const visible =
-    start === undefined ? [] : (data as Row[]).slice(start, end + 1).filter(isPostRow);
-  const first = visible[0]
-    ? list.anchorVisibleContent({ key: visible[0], hold: false })
-    : undefined;
-  return { first, newest: newestOf(visible) };
+/** How far a row's top is below the top of the list. */
+const offsetOf = (list: LegendListRef, key: string) =>
+  -(list.anchorVisibleContent({ key, hold: false })?.offset ?? Infinity);
+
+function postsInView(list: LegendListRef): Row[] {
+  const { data, end, indexByKey, sizes } = list.getState();
+  const start = indexByKey(list.anchorVisibleContent({ hold: false })?.key ?? '');
+  if (start === undefined) return [];
+  return (data as Row[])
+    .slice(start, end + 1)
+    .filter((row) => isPostRow(row) && offsetOf(list, row) + (sizes.get(row) ?? 0) > JITTER);
 }
 
 /** List props that record the reader's place whenever scrolling comes to rest. */
-export function usePlaceKeeping(reading: Reading, list: RefObject<LegendListRef | null>) {
+export function usePlaceKeeping(reading: Reading, ref: RefObject<LegendListRef | null>) {
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
-  const last = useRef<{ key: string; offset: number }>(undefined);
+  const last = useRef<{ id: string; offset: number }>(undefined);
 
   function record() {
     clearTimeout(timer.current);
-    const { first, newest } = list.current ? lookAt(list.current) : {};
-    if (!first || !newest) return;
-    reading.see(newest);
+    const list = ref.current;
+    const posts = list ? postsInView(list) : [];
+    const [id] = posts;
+    if (!list || !id) return;
+    reading.see(newestOf(posts) ?? id);
+    if (last.current && Math.abs(offsetOf(list, last.current.id) - last.current.offset) <= JITTER)
+      return;
+
+    const offset = offsetOf(list, id);
     // Opening is not moving: a filter that hides the reader's post must not cost them their place.
-    const moved =
-      last.current &&
-      (last.current.key !== first.key || Math.abs(last.current.offset - first.offset) >= 1);
-    if (moved) reading.moveTo(first.key, -first.offset);
-    else if (!reading.place()) reading.moveTo(first.key, -first.offset, 0);
-    last.current = first;
+    if (last.current) reading.moveTo(id, offset);
+    else if (!reading.place()) reading.moveTo(id, offset, 0);
+    last.current = { id, offset };
   }
 
   const recordOnLeaving = useEffectEvent(record);
@@ -44,5 +49,5 @@ export function usePlaceKeeping(reading: Reading, list: RefObject<LegendListRef 
     clearTimeout(timer.current);
     timer.current = setTimeout(record, SETTLE_MS);
   };
-  return { onReady: record, onScroll: recordAtRest };
+  return { onReady: record, onScroll: recordAtRest, onItemSizeChanged: recordAtRest };
 }

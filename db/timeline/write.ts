@@ -7,6 +7,7 @@ import { FEEDS, type Feed } from '@/lib/timeline/rows';
 import { fold } from '@/lib/words/fold';
 import { insertMany, isAmong } from '../bulk';
 import type { Transaction } from '../database';
+import { clearListings } from '../discussion/listings';
 import { cachePosts, releasePosts } from '../posts';
 import { postHolds, posts } from '../schema/posts';
 import { timelineEntries as timeline, timelineGaps } from '../schema/timeline';
@@ -135,6 +136,7 @@ export async function forgetPost(tx: Transaction, postId: string) {
 /** Empties the feeds and the whole post cache. */
 export async function clearTimelines(tx: Transaction) {
   for (const table of [timeline, timelineGaps, postHolds, posts]) await tx.delete(table);
+  await clearListings(tx);
   for (const feed of FEEDS) {
     await feedCursor(feed).write(tx, NEVER_FETCHED);
     await readingPlace(feed).write(tx, null);

@@ -1,0 +1,51 @@
+import { press, scrollBy } from '../support/browser/feed';
+import { expect, goOffline, signIn, swipe, test } from '../support/browser/screens';
+
+test('the timeline', async ({ page, shoot }) => {
+  await signIn(page);
+  await expect(page.getByTestId('listed-post').first()).toBeVisible();
+  await shoot('home');
+  await press(page, 'Filters');
+  await press(page, 'Hide posts with links', 'switch');
+  await press(page, 'By screen name', 'radio');
+  await shoot('filters');
+  await press(page, 'Apply');
+  await shoot('grouped');
+  await press(page, 'More options');
+  await shoot('menu');
+  await press(page, 'Cancel');
+  await goOffline(page);
+  await swipe(page.getByTestId('listed-post').nth(2), 'right');
+  await shoot('offline');
+});
+
+test('a gap and new posts', async ({ page, network, shoot }) => {
+  await signIn(page);
+  await expect(page.getByTestId('listed-post').first()).toBeVisible();
+  network.addPosts(120, (index) => ({ author: 'ada', text: `Update ${index}` }));
+  await press(page, 'Refresh');
+  await expect(page.getByRole('button', { name: '100 new' })).toBeVisible();
+  await scrollBy(page, -260);
+  await shoot('gap');
+});
+
+test.describe('with nothing to read', () => {
+  test.use({ networkOptions: { world: 'empty' } });
+
+  test('loading, failed and empty', async ({ page, network, shoot }) => {
+    let answer;
+    const lift = network.fail('home', {
+      status: 503,
+      delay: new Promise((resolve) => (answer = resolve)),
+    });
+    await signIn(page);
+    await shoot('loading');
+    answer();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+    await shoot('failed');
+    lift();
+    await press(page, 'Retry');
+    await expect(page.getByText('No posts yet')).toBeVisible();
+    await shoot('empty');
+  });
+});
