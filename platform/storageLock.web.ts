@@ -24,4 +24,5 @@ export const storageLock: StorageLock = {
         .catch(reject);
     })),
   takeOver: () => tabs.postMessage('step aside'),
+  keepFiles: () => void navigator.storage.persist(),
 };

@@ -13,7 +13,7 @@ const tilted = (degrees: number) => [
 export function Keepsake() {
   const { t } = useTranslation();
   return (
-    <View aria-hidden className="h-48 w-full max-w-[330px] self-center">
+    <View aria-hidden className="h-48 w-full max-w-[360px]">
       <View className="absolute end-12 start-0 top-3 h-32 justify-center rounded-card bg-accent ps-4">
         <Icon name="bookmark" size={24} tone="onPicture" />
       </View>

@@ -37,13 +37,21 @@ export function createAccounts(device: Device): Accounts {
   async function lose(account: Credentials) {
     if (opened?.account !== account) return;
     state.set({ status: 'lost', context: opened.context });
-    await turns.runExclusive(() => rememberAccount(device, { ...account, lost: true }));
+    await turns.runExclusive(async () => {
+      await rememberAccount(device, { ...account, lost: true });
+      await revocations.owe(account);
+    });
   }
 
   async function launch() {
     // A code lasts 30 seconds, so it is spent before any wait for another tab.
     const fresh = await signIn.resume();
-    await device.storageLock.claim(() => state.set({ status: 'waiting' }));
+    await device.storageLock.claim(() => {
+      state.set({ status: 'waiting' });
+      // A waiting tab took the lock while this one was away on the sign-in page.
+      if (fresh) device.storageLock.takeOver();
+    });
+    if (fresh) device.storageLock.keepFiles();
     const remembered = await recallAccount(device);
     await open(fresh?.user.id === remembered?.user.id ? fresh : remembered);
     tellBackend();

@@ -1,0 +1,23 @@
+import { connectReadeck, LINK, withReadLater } from '../support/browser/readLater';
+import { test as base, expect, signIn } from '../support/browser/screens';
+
+const test = withReadLater(base);
+
+test('read later', async ({ page, network, service, shoot }) => {
+  const { id } = network.addPost({ author: 'ada', text: `Worth an hour of your Sunday ${LINK}` });
+  await signIn(page);
+  await page.goto('/settings/read-later');
+  await connectReadeck(page, service.url, 'wrong');
+  await expect(page.getByText('The service refused the token')).toBeVisible();
+  await shoot('refused');
+
+  await connectReadeck(page, service.url);
+  await expect(page.getByText('Account connected')).toBeVisible();
+  await page.getByRole('radio', { name: 'Other' }).click();
+  await shoot('accounts');
+
+  await page.goto(`/post/${id}`);
+  await page.getByRole('button', { name: 'Save link' }).click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await shoot('picker');
+});
