@@ -7,7 +7,7 @@ import { ReturnToWelcome } from '@/hooks/useAccount';
 import { useBackgroundRefresh } from '@/hooks/useBackgroundRefresh';
 import { useWide } from '@/hooks/useLayout';
 import { layoutDirection } from '@/platform/window';
-import { linking } from './linking';
+import { linking, tabsAt } from './linking';
 import { createPaneNavigator } from './PaneNavigator';
 import { detailScreens, tabScreens } from './screens';
 import { TabBar } from './TabBar';
@@ -17,7 +17,7 @@ const Panes = createPaneNavigator();
 
 // The stack lies over the tabs, which must show through it while it is empty or sliding.
 const CLEAR = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
-const AT_DIARY = { routes: [{ name: 'Tabs', state: { routes: [{ name: 'Diary' }] } }] };
+const AT_DIARY = { routes: [tabsAt('Diary')] };
 const RAIL_SIDE = layoutDirection === 'rtl' ? 'right' : 'left';
 
 function TabScreens() {

@@ -19,6 +19,7 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWide } from '@/hooks/useLayout';
+import { Beside } from '@/hooks/usePanes';
 import { PaneScope } from './PaneScope';
 import { RAIL_WIDTH } from './TabBar';
 
@@ -65,7 +66,9 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
         className={covered ? 'web:invisible' : ''}
         style={{ width: split ? listWidth : '100%' }}
       >
-        <PaneScope pane="list">{tabs.render()}</PaneScope>
+        <Beside value={(split && state.routes[1]) || null}>
+          <PaneScope pane="list">{tabs.render()}</PaneScope>
+        </Beside>
       </View>
       <View
         pointerEvents={open ? 'auto' : 'none'}

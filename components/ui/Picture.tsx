@@ -20,7 +20,8 @@ export function Picture({ uri, alt, className, fit = 'cover' }: PictureProps) {
       accessible={Boolean(alt)}
       accessibilityLabel={alt}
       contentFit={fit}
-      cachePolicy="memory-disk"
+      // A disk copy of a private photo would outlive its deletion.
+      cachePolicy={uri?.startsWith('file:') ? 'memory' : 'memory-disk'}
       className={className}
     />
   );

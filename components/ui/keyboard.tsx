@@ -1,9 +1,10 @@
-import type { PropsWithChildren } from 'react';
-import type { ScrollViewProps } from 'react-native';
+import type { PropsWithChildren, Ref } from 'react';
+import type { ScrollView, ScrollViewProps } from 'react-native';
 import {
   KeyboardAvoidingView,
   KeyboardAwareScrollView,
   KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
 
 /** Fills its parent, and shrinks so that its last child sits on the keyboard. */
@@ -16,8 +17,14 @@ export function AboveKeyboard({ children }: PropsWithChildren) {
 }
 
 /** Scrolls the focused field's caret clear of the keyboard. */
-export function FormScrollView(props: ScrollViewProps) {
-  return <KeyboardAwareScrollView bottomOffset={88} {...props} />;
+export function FormScrollView({ ref, ...props }: ScrollViewProps & { ref?: Ref<ScrollView> }) {
+  return (
+    <KeyboardAwareScrollView
+      ref={ref as Ref<KeyboardAwareScrollViewRef>}
+      bottomOffset={88}
+      {...props}
+    />
+  );
 }
 
 /** Floats `bottom` above the foot of the window, and rides up with the keyboard. */

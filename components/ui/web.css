@@ -9,6 +9,10 @@ textarea:focus-visible {
   outline: none;
 }
 
+textarea {
+  field-sizing: content;
+}
+
 * {
   scrollbar-width: thin;
   scrollbar-color: var(--rule) transparent;
