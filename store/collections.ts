@@ -30,7 +30,7 @@ export const {
     }),
     collection: build.query({
       queryFn: fromDatabase(describeCollection),
-      providesTags: (_result, _error, id) => [{ type: 'collection', id }],
+      providesTags: ['collection'],
     }),
     collectionIds: build.query({
       queryFn: fromDatabase(collectionIdsOf),
@@ -38,7 +38,7 @@ export const {
     }),
     matchPreview: build.query({
       queryFn: fromDatabase(previewMatches),
-      providesTags: ['timeline'],
+      providesTags: [{ type: 'timeline', id: 'home' }],
       keepUnusedDataFor: 0,
     }),
     saveCollection: build.mutation({ queryFn: fromService(saveCollection) }),

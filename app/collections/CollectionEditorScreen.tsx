@@ -1,9 +1,9 @@
 import { CollectionForm } from '@/components/collections/CollectionForm';
 import { WithCollection } from '@/components/collections/WithCollection';
-import { settingsFromSearch } from '@/lib/collections/fromSearch';
+import { settingsFromTerms } from '@/lib/collections/rules';
 
 export default function CollectionEditorScreen({ id, term = '' }: { id?: string; term?: string }) {
-  if (!id) return <CollectionForm initial={settingsFromSearch(term)} />;
+  if (!id) return <CollectionForm initial={settingsFromTerms(term)} />;
   return (
     <WithCollection id={id}>
       {({ name, type, terms, excludedTerms, matchMode, searchNetwork }) => (

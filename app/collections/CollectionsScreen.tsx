@@ -15,9 +15,9 @@ import { useRefreshMutation } from '@/store/refresh';
 export default function CollectionsScreen() {
   const { t } = useTranslation();
   const go = useGo();
-  const query = useCollectionsQuery();
+  const query = useCollectionsQuery(undefined);
   const [refreshAll, { isLoading: refreshing }] = useRefreshMutation();
-  const refresh = () => void refreshAll().unwrap().catch(showFailure);
+  const refresh = () => void refreshAll(undefined).unwrap().catch(showFailure);
   return (
     <Screen
       title={t('collections.title')}

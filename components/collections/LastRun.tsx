@@ -6,7 +6,7 @@ import { Row } from '../ui/Row';
 
 export function LastRun() {
   const { t } = useTranslation();
-  const { data: run } = useLastRunQuery();
+  const { data: run } = useLastRunQuery(undefined);
   if (!run)
     return (
       <Row

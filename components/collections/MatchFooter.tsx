@@ -15,10 +15,10 @@ export function MatchFooter({
   const { t } = useTranslation();
   const matched = terms.length > 0;
   return (
-    <View className="flex-row items-center gap-2 ps-1">
+    <View className="-mb-2 -me-1 -mt-3 flex-row items-center gap-1.5">
       <Icon
-        name={matched ? 'sparkles' : 'hand-left'}
-        size={14}
+        name={matched ? 'pricetag' : 'hand-left'}
+        size={13}
         tone={matched ? 'accent' : 'muted'}
       />
       <Text

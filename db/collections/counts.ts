@@ -43,8 +43,5 @@ export async function keepingCounts(
       target: collectionCounts.collectionId,
       set: { posts: sql`${collectionCounts.posts} + excluded.posts` },
     });
-  tx.announce(
-    'collection',
-    moved.map(([id]) => id),
-  );
+  tx.announce('collection');
 }

@@ -54,7 +54,7 @@ export async function restartRun(tx: Transaction, collection: Collection, lastRu
 
 export async function updateRun(tx: Transaction, id: string, changes: Partial<CollectionRun>) {
   await tx.update(collectionRuns).set(changes).where(eq(collectionRuns.collectionId, id));
-  tx.announce('collection', [id]);
+  tx.announce('collection');
 }
 
 export async function forgetUnannounced(tx: Transaction) {

@@ -31,21 +31,19 @@ function replaceRows<Table extends SQLiteTable>(
 }
 
 function announceItems(tx: Transaction, rows: readonly CollectionItem[]) {
-  tx.announce('collection', distinct(rows.map((row) => row.collectionId)));
+  tx.announce('collection');
   tx.announce('entry', distinct(rows.map((row) => entryIdOf(row.postId))));
   tx.announce('diary');
 }
 
 export async function putCollections(tx: Transaction, rows: readonly Collection[]) {
+  if (rows.length === 0) return;
   await replaceRows(tx, collections, rows);
   await forgetRuns(
     tx,
     rows.flatMap((row) => (row.deleted ? row.id : [])),
   );
-  tx.announce(
-    'collection',
-    rows.map((row) => row.id),
-  );
+  tx.announce('collection');
   if (rows.some((row) => row.unsent)) tx.announce('unsent');
 }
 
@@ -59,10 +57,7 @@ export async function putItems(tx: Transaction, rows: readonly CollectionItem[])
 
 export async function putRuns(tx: Transaction, rows: readonly CollectionRun[]) {
   await replaceRows(tx, collectionRuns, rows);
-  tx.announce(
-    'collection',
-    rows.map((row) => row.collectionId),
-  );
+  tx.announce('collection');
 }
 
 /** Takes posts out of every collection. The tombstones keep automatic runs from adding them again. */
@@ -91,9 +86,10 @@ async function forgetRuns(tx: Transaction, ids: readonly string[]) {
 
 /** Removes collections outright, leaving no tombstone. */
 export async function removeCollections(tx: Transaction, ids: readonly string[]) {
+  if (ids.length === 0) return;
   await tx.delete(collections).where(isAmong(collections.id, ids));
   await forgetRuns(tx, ids);
-  tx.announce('collection', ids);
+  tx.announce('collection');
 }
 
 /** Removes items outright, leaving no tombstone. */

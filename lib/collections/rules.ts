@@ -1,4 +1,4 @@
-import { termKey } from '../words/terms';
+import { addTerms, termKey } from '../words/terms';
 import type { CollectionSettings } from './types';
 
 export const LONGEST_NAME = 60;
@@ -12,6 +12,13 @@ export const BLANK_SETTINGS: CollectionSettings = {
   matchMode: 'any',
   searchNetwork: false,
 };
+
+/** Where the editor starts for "Collect this": like a search, it wants every one of the terms. */
+export function settingsFromTerms(typed: string): CollectionSettings {
+  const { terms } = addTerms([], typed, MOST_TERMS);
+  const name = [...terms.join(' ')].slice(0, LONGEST_NAME).join('');
+  return { ...BLANK_SETTINGS, name, terms, matchMode: terms.length > 1 ? 'all' : 'any' };
+}
 
 export type SettingsProblem = 'noName' | 'longName' | 'noTerms' | 'manyTerms' | 'excludesOwnTerm';
 

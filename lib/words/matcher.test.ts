@@ -34,7 +34,7 @@ test('Case (Text): the keyword r&d matches, and amp does not', () => {
 
 test('highlights cover the original text, and merge where terms overlap', () => {
   const post = makePost({ text: '🦀🦀 #Rust in NEW  YORK City, cafe\u0301 after' });
-  const ranges = matchRanges(post, ['café', 'rust', '#rust', 'york city', 'new york']);
+  const ranges = matchRanges(post, ['café', 'rust', 'york city', 'new york']);
   expect(ranges.map(({ start, end }) => post.text.slice(start, end))).toEqual([
     '#Rust',
     'NEW  YORK City',

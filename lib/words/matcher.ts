@@ -112,7 +112,8 @@ export function matchRanges(post: PostText, terms: readonly string[]): TextRange
   for (const { start, end } of createFinder(terms)(post).sort((a, b) => a.start - b.start)) {
     const last = ranges.at(-1);
     if (last && start <= last.end) last.end = Math.max(last.end, end);
-    else ranges.push({ start, end });
+    // A keyword found in a hashtag is highlighted with its sign.
+    else ranges.push({ start: /[#＃]/.test(post.text.charAt(start - 1)) ? start - 1 : start, end });
   }
   return ranges;
 }

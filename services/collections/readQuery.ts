@@ -1,10 +1,11 @@
 import type { Gap, SearchCursor } from '@/lib/collections/types';
 import { failureOf } from '@/lib/failure';
 import { timeOfId } from '@/lib/post/ids';
+import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
 import type { RangeOptions } from '../network/pages';
 import type { CallOptions } from '../network/request';
-import { SEARCH_REACH_MS, searchRecent } from '../network/search';
+import { searchRecent } from '../network/search';
 import { checkMayCall } from '../refresh/permit';
 
 const SMALLEST_PAGE = 10;
