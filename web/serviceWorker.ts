@@ -14,6 +14,8 @@ const BACKEND_PAGES = [/^\/(api|auth|health|media|sync)\b/];
 const readableReplies: WorkboxPlugin = {
   requestWillFetch: async ({ request }) =>
     new Request(request.url, { mode: 'cors', credentials: 'omit', referrerPolicy: 'no-referrer' }),
+  // A picture whose host refuses such a request still shows, and is not kept.
+  handlerDidError: ({ request }) => fetch(request),
 };
 
 // A new version waits for the old one's tabs to close, because they still load the old chunks.
