@@ -1,4 +1,4 @@
-import { eq } from 'drizzle-orm';
+import { eq, isNotNull } from 'drizzle-orm';
 import { NO_REACTIONS, type Reactions } from '@/lib/reactions';
 import type { Reader, Transaction } from './database';
 import { reactions } from './schema/reactions';
@@ -21,4 +21,17 @@ export async function changeReactions(
     .onConflictDoUpdate({ target: reactions.postId, set: after });
   tx.announce('marks', [postId]);
   return { before, after };
+}
+
+/** For launch. A post whose deletion a crash cut short may still be on the network, so it must show. */
+export async function unhideDeleted(tx: Transaction) {
+  const shown = await tx
+    .update(reactions)
+    .set({ deletedAt: null })
+    .where(isNotNull(reactions.deletedAt))
+    .returning({ postId: reactions.postId });
+  tx.announce(
+    'marks',
+    shown.map(({ postId }) => postId),
+  );
 }

@@ -33,6 +33,7 @@ export function useDraftActions() {
     async function discard(id: string) {
       const sure = await confirm(i18n.t('compose.drafts.confirmDiscard', { returnObjects: true }));
       if (sure) await run(discardDraft, id);
+      return sure;
     }
 
     const enqueue = (content: DraftContent) => run(enqueueDraft, content);
@@ -52,7 +53,7 @@ export function useDraftActions() {
           .then(() => deliver(draft))
           .catch(showFailure),
       unqueue: (draft: Draft) => run(saveDraft, draft).catch(showFailure),
-      discard: (id: string) => void discard(id).catch(showFailure),
+      discard: (id: string) => discard(id).catch(showFailure),
       handOver(draft: Draft) {
         const address = handOverAddress(draft, session.config().webUrl, user.id);
         return address ? continueOnX(address) : null;

@@ -6,7 +6,7 @@ export type ReactionKind = 'like' | 'repost';
 export interface Reactions {
   likedAt: number | null;
   repostedAt: number | null;
-  /** Set while the user's own post is being deleted, and after. */
+  /** Set while the user's own post is being deleted, and until the next launch. */
   deletedAt: number | null;
   /** Reactions that were taken back. Counts fetched meanwhile still include them. */
   undone: { kind: ReactionKind; from: number; to: number }[];

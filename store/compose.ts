@@ -1,7 +1,7 @@
 import type { Reader } from '@/db/database';
 import { findEntry } from '@/db/diary/read';
 import { sentWithoutLocation } from '@/db/outbox/posts';
-import { findDraft, listDrafts, listSubmitted } from '@/db/outbox/read';
+import { listDrafts, listSubmitted } from '@/db/outbox/read';
 import { TYPING } from '@/db/outbox/write';
 import { findPost } from '@/db/posts';
 import type { Draft } from '@/lib/compose/types';
@@ -9,6 +9,7 @@ import { fetchNearbyPlaces } from '@/services/network/search';
 import {
   discardDraft,
   enqueueDraft,
+  followDraft,
   openDraft,
   saveDraft,
   sendQueued,
@@ -23,7 +24,7 @@ export const composeApi = api.injectEndpoints({
   endpoints: (build) => ({
     // An editor reads its draft once and then owns it, so this is neither tagged nor kept.
     openDraft: build.query({ queryFn: fromService(openDraft), keepUnusedDataFor: 0 }),
-    draft: build.query({ queryFn: fromDatabase(findDraft), providesTags: ['draft'] }),
+    draft: build.query({ queryFn: fromService(followDraft), providesTags: ['draft'] }),
     drafts: build.query<Draft[], void>({
       queryFn: fromDatabase(listDrafts),
       providesTags: [TYPING],

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
@@ -28,9 +29,11 @@ export function Composer({ initial }: { initial: DraftContent }) {
     initial,
     MOST_PHOTOS,
   );
-  const { post, busy, failed } = usePosting(editor, initial.id);
+  const { post, discard, busy, failed } = usePosting(editor, initial);
   const { status, toggle, choosePlace } = usePostLocation(editor);
   const { text, photos, location, replyToId } = content;
+  // A browser would put the caret before a reopened draft's text.
+  const [caret, setCaret] = useState<{ start: number } | undefined>({ start: text.length });
   const left = charactersLeft(text);
   const blank = isBlank(content);
   const finding = status === 'finding';
@@ -66,19 +69,23 @@ export function Composer({ initial }: { initial: DraftContent }) {
                 label={t('compose.text')}
                 placeholder={t(replyToId ? 'compose.replyPlaceholder' : 'compose.placeholder')}
                 value={text}
+                selection={caret}
+                onFocus={() => setCaret(undefined)}
                 readOnly={busy}
                 onChangeText={(typed) => editor.change({ text: typed })}
-                className="min-h-32 px-0 py-1.5 text-lead web:[field-sizing:content]"
+                className="min-h-28 px-0 py-1.5 text-lead web:[field-sizing:content]"
               />
               <DraftPhotos editor={editor} photos={photos} locked={busy} />
-              <LocationNote
-                status={status}
-                location={location}
-                onPress={busy ? undefined : choosePlace}
-              />
             </View>
           </View>
         </ScrollView>
+        <View className="w-full max-w-2xl self-center px-3.5 pb-2">
+          <LocationNote
+            status={status}
+            location={location}
+            onPress={busy ? undefined : choosePlace}
+          />
+        </View>
         <FootBar className="items-center">
           <IconButton
             icon="image-outline"
@@ -95,6 +102,14 @@ export function Composer({ initial }: { initial: DraftContent }) {
           />
           <LocationToggle value={finding || location !== null} disabled={busy} onChange={toggle} />
           {blank && !replyToId && <DraftsButton />}
+          {!blank && (
+            <IconButton
+              icon="trash-outline"
+              label={t('compose.drafts.discard')}
+              disabled={busy}
+              onPress={discard}
+            />
+          )}
           <Counter left={left} />
         </FootBar>
       </AboveKeyboard>

@@ -48,7 +48,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
           icon="trash-outline"
           label={t('compose.drafts.discard')}
           disabled={stage === 'sending'}
-          onPress={() => discard(id)}
+          onPress={() => void discard(id)}
         />
       </View>
       <Tap

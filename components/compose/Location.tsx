@@ -46,7 +46,7 @@ export function LocationNote({ status, location, onPress }: NoteProps) {
   const { t } = useTranslation();
   if (location?.place)
     return (
-      <View className="flex-row">
+      <View testID="place" className="flex-row">
         <Chip icon="location" tint="good" label={location.place.name} onPress={onPress} />
       </View>
     );

@@ -24,9 +24,10 @@ export function SendFailure({ draft, onRetry, children, className = '' }: Props)
         {describeFailure(draft.failure)}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        {onX && <Button compact variant="inverse" icon="open-outline" {...onX} />}
+        {onX && <Button compact className="grow" variant="inverse" icon="open-outline" {...onX} />}
         <Button
           compact
+          className="grow"
           variant={onX ? 'danger' : 'inverse'}
           label={t('common.retry')}
           onPress={onRetry ?? (() => retry(draft))}

@@ -30,6 +30,7 @@ export function UnsentMessage({ draft, onUnqueued }: { draft: Draft; onUnqueued:
         <SendFailure draft={draft}>
           <Button
             compact
+            className="grow"
             variant="danger"
             label={t('common.edit')}
             onPress={() => void unqueue(draft).then(onUnqueued)}

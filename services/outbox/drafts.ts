@@ -26,6 +26,14 @@ export const openDraft = (
     return draft ?? emptyDraft(context.newId(), target);
   });
 
+/** What has become of a draft. Null if it is discarded, or not saved yet. */
+export const followDraft = (context: AccountContext, id: string) =>
+  context.db.read(
+    async (reader) =>
+      (await findDraft(reader, id)) ??
+      (sentDraftIds(context).has(id) ? ({ status: 'sent' } as const) : null),
+  );
+
 /** Changes a draft unless it is being sent or has been, and removes the photos that it no longer has. */
 async function revise(
   context: AccountContext,

@@ -1,5 +1,6 @@
 import { lastSentPostId } from '@/db/outbox/posts';
 import { listSubmitted } from '@/db/outbox/read';
+import { unhideDeleted } from '@/db/reactions';
 import { pausedUntil } from '@/lib/compose/draft';
 import { onWake, type AccountContext } from '../context';
 import { refreshFeed } from '../timeline/refresh';
@@ -35,4 +36,5 @@ export function startOutbox(context: AccountContext): void {
   });
   onWake(context, flush);
   flush();
+  quietly(context.db.write(unhideDeleted));
 }

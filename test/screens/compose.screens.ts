@@ -1,0 +1,60 @@
+import { card, expect, goOffline, signIn, test } from '../support/browser/screens';
+
+const button = (scope, name) => scope.getByRole('button', { name, exact: true });
+const field = (page) => page.getByRole('textbox', { name: 'Post text' });
+
+test('writing a post, a refused reply, and the drafts they leave', async ({
+  page,
+  context,
+  network,
+  shoot,
+}) => {
+  const point = { latitude: 55.67, longitude: -1.8 };
+  const post = network.addPost({
+    photos: 2,
+    place: network.addPlace({ name: 'Holy Island', ...point }),
+    text: 'Is the causeway clear yet?',
+  });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation(point);
+  await signIn(page, 'selfServe');
+  const pictures = card(page, post.typed).locator('img[src*="/media/"]');
+  await expect(pictures).toHaveCount(2);
+  const files = [];
+  for (const picture of await pictures.all()) {
+    const reply = await page.request.get(await picture.getAttribute('src'));
+    files.push({ name: 'walk.jpg', mimeType: 'image/jpeg', buffer: await reply.body() });
+  }
+
+  await button(page, 'Compose').click();
+  await field(page).fill(
+    'Crossed the sands with the tide at our heels. Worth every wet sock. #walking',
+  );
+  await page.getByRole('switch', { name: 'Location' }).click();
+  await expect(page.getByTestId('place')).toBeVisible();
+  const chooser = page.waitForEvent('filechooser');
+  await button(page, 'Add photo').click();
+  await (await chooser).setFiles(files);
+  await expect(button(page, 'Describe photo 2')).toBeVisible();
+  await shoot('post');
+  await button(page, 'Describe photo 1').click();
+  await page.getByRole('textbox', { name: 'Alt text' }).fill('Poles marking a path over wet sand');
+  await shoot('alt-text');
+  await button(page, 'Done').click();
+  await button(page, 'Close').click();
+
+  await button(card(page, post.typed), 'Reply').click();
+  await field(page).fill('Clear until four. Bring boots.');
+  await button(page, 'Post').click();
+  await expect(button(page, 'Continue on X')).toBeVisible();
+  await shoot('refused-reply');
+  await button(page, 'Close').click();
+
+  await goOffline(page);
+  await button(page, 'Compose').click();
+  await field(page).fill('No signal out here, which is rather the point.');
+  await button(page, 'Post').click();
+  await button(page, 'Review').click();
+  await expect(page.getByTestId('draft').first()).toBeVisible();
+  await shoot('drafts');
+});

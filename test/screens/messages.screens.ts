@@ -1,0 +1,36 @@
+import { expect, signIn, test } from '../support/browser/screens';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const conversation = (page, hasText) => page.getByTestId('conversation').filter({ hasText });
+
+test('the inbox and its conversations', async ({ page, network, shoot }) => {
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await expect(conversation(page, 'Odile')).toBeVisible();
+  await shoot('inbox');
+
+  await conversation(page, 'Callum').click();
+  await expect(page.getByTestId('message').first()).toBeVisible();
+  await shoot('group');
+  await button(page, 'Back').click();
+
+  network.user('odile_clay').inbox = 'encrypted';
+  await conversation(page, 'Odile').click();
+  await page.getByRole('textbox', { name: 'Message text' }).fill('The lopsided one, obviously.');
+  await shoot('conversation');
+  await button(page, 'Send').click();
+  await expect(button(page, 'Continue on X')).toBeVisible();
+  await shoot('not-sent');
+  await button(page, 'Back').click();
+
+  await button(page, 'New message').click();
+  await page.getByRole('textbox', { name: 'Handle' }).fill('@bea_grows');
+  await shoot('new');
+});
+
+test('no message access', async ({ page, shoot }) => {
+  await signIn(page, 'noMessages');
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await expect(page.getByText('No message access')).toBeVisible();
+  await shoot('no-access');
+});
