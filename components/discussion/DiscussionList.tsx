@@ -16,6 +16,12 @@ const TABS = ['thread', 'reactions'] as const;
 /** The share of the window that earlier posts take above the opened one. */
 const PEEK = 1 / 3;
 
+/** Ancestors arrive under the first row, so holding that one still would push the rest away. */
+const HOLD_PLACE = {
+  data: true,
+  shouldRestorePosition: (row: DiscussionRow) => row.type !== 'start',
+};
+
 interface Props {
   discussion: Discussion;
   state: DiscussionState;
@@ -29,7 +35,7 @@ function RowContent({ row, discussion, state }: Props & { row: DiscussionRow }) 
     case 'ancestor':
       return (
         <Linked>
-          <PostCard post={row.post} />
+          <PostCard post={row.post} inThread />
         </Linked>
       );
     case 'focus':
@@ -63,8 +69,7 @@ export function DiscussionList({ discussion, state }: Props) {
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
       initialScrollIndex={opensAt > 0 ? { index: opensAt, viewOffset: height * PEEK } : undefined}
-      // Ancestors arrive above the opened post, and must not push it out of sight.
-      maintainVisibleContentPosition
+      maintainVisibleContentPosition={HOLD_PLACE}
       refreshing={state.refreshing}
       onRefresh={state.refresh}
       renderItem={({ item }) => (

@@ -66,7 +66,7 @@ export function ReplyRow({ reply: { post, depth, detached, unseenCount } }: { re
             {t('discussion.detached')}
           </Text>
         )}
-        <PostCard post={post} />
+        <PostCard post={post} inThread />
         {unseenCount > 0 && (
           <View className="flex-row pb-2 ps-3">
             <Chip

@@ -19,6 +19,7 @@ function Zoomable({ item, onSwipe }: { item: Media; onSwipe: (dx: number, dy: nu
   return (
     <TransformWrapper
       disablePadding
+      wheel={{ step: 0.005 }}
       doubleClick={{ mode: zoomed ? 'reset' : 'zoomIn', step: 1.5 }}
       onTransform={(_, { scale }) => setZoomed(scale > 1)}
     >

@@ -116,8 +116,10 @@ export async function loadThread(
   { id, again = false }: { id: string; again?: boolean },
 ): Promise<void> {
   const before = await loadPost(context, id, again);
-  if (again || !before.parentAbsence) await loadAncestors(context, id, before.missingParentId);
-  await extendSearch(context, { kind: 'replies', subject: id }, queryFor(before.post), 'newer');
+  await Promise.all([
+    loadAncestors(context, id, again || !before.parentAbsence ? before.missingParentId : null),
+    extendSearch(context, { kind: 'replies', subject: id }, queryFor(before.post), 'newer'),
+  ]);
 
   const after = await loadContinuation(context, id, await keep(context, id));
   if (after.post.inReplyToId) await loadBranches(context, id, after);
