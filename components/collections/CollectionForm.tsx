@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
 import { useGo } from '@/hooks/useGo';
 import { MOST_TERMS, problemsWith } from '@/lib/collections/rules';
 import type { CollectionSettings } from '@/lib/collections/types';
@@ -26,6 +27,7 @@ export function CollectionForm({ id, initial }: { id?: string; initial: Collecti
   const [run] = useRunCollectionMutation();
   const [changes, setChanges] = useState<Partial<CollectionSettings>>({});
   const [tried, setTried] = useState(false);
+  const nameField = useRef<TextInput>(null);
   const termsField = useRef<TermsFieldHandle>(null);
   const excludedField = useRef<TermsFieldHandle>(null);
 
@@ -38,6 +40,8 @@ export function CollectionForm({ id, initial }: { id?: string; initial: Collecti
 
   async function submit() {
     setTried(true);
+    // Save stays in view when the name has scrolled out of it.
+    if (problems.name) nameField.current?.focus();
     const terms = termsField.current ? termsField.current.finish() : settings.terms;
     const excludedTerms = excludedField.current
       ? excludedField.current.finish()
@@ -63,6 +67,7 @@ export function CollectionForm({ id, initial }: { id?: string; initial: Collecti
     >
       <Body className="max-w-2xl gap-5 px-3 py-4">
         <Field
+          ref={nameField}
           label={t('collections.editor.name')}
           placeholder={t('collections.editor.namePlaceholder')}
           value={settings.name}

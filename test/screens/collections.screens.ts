@@ -1,0 +1,59 @@
+import { expect, signIn, test } from '../support/browser/screens';
+
+test('collections', async ({ page, shoot, network }) => {
+  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  const fill = (name, text) => page.getByRole('textbox', { name, exact: true }).fill(text);
+  async function draft(name, terms) {
+    await press('New collection');
+    await fill('Name', name);
+    await fill('Add term', `${terms},`);
+  }
+
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Collections' }).click();
+  await expect(page.getByText('No collections yet')).toBeVisible();
+  await shoot('empty');
+
+  await draft('Things to read on the long train ride home this winter', '');
+  await page.getByRole('radio', { name: 'Manual' }).click();
+  await press('Save');
+  await expect(page.getByText('No posts yet')).toBeVisible();
+  await shoot('manual');
+  await press('Back');
+
+  const author = network.addUser({ handle: 'night_kiln', name: 'Night Kiln', followed: false });
+  network.addPosts(101, (n) => ({ author, text: `Hour ${n} of the wood firing. #anagama` }));
+  await draft('Wood firing', '#anagama');
+  await page.getByRole('switch', { name: 'Also search network' }).click();
+  await press('Save');
+  await expect(page.getByText('Some posts were skipped')).toBeVisible();
+  await shoot('skipped');
+  await press('Pause');
+  await press('Back');
+
+  await draft('Code and coffee', '#rust, coffee, borrow checker, espresso');
+  await fill('Leave out posts with', 'decaf,');
+  await expect(page.getByText('in your timeline or diary match')).toBeAttached();
+  await shoot('editor');
+  await page.getByTestId('highlight').last().scrollIntoViewIfNeeded();
+  await shoot('preview');
+  await press('Save');
+  await expect(page.getByText(/^Matched/).first()).toBeVisible();
+  await shoot('detail');
+  await press('Back');
+  await expect(page.getByTestId('collection')).toHaveCount(3);
+  await shoot('list');
+
+  await page.getByTestId('collection').filter({ hasText: 'Code and coffee' }).click();
+  await page
+    .getByText(/^Matched/)
+    .first()
+    .click();
+  await press('Add to collection');
+  await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
+  await shoot('assign');
+
+  await page.goto('/settings/background');
+  await expect(page.getByText('No run yet')).toBeVisible();
+  await shoot('background');
+});
