@@ -1,4 +1,4 @@
-import { markStored } from '@/db/diary/images';
+import { markCopied } from '@/db/diary/imageWork';
 import {
   imagesToDownload,
   imagesToUpload,
@@ -68,7 +68,7 @@ export async function downloadImages(cycle: Cycle) {
     },
     (keysThatEnded) =>
       context.db.write(async (tx) => {
-        await markStored(tx, keysThatEnded('stored'));
+        await markCopied(tx, keysThatEnded('stored'));
         await postponeDownloads(tx, keysThatEnded('missing'), context.now());
       }),
   );

@@ -1,0 +1,34 @@
+import { expect, signIn, test } from '../support/browser/screens';
+
+const HALF_DONE = {
+  records: [],
+  cursor: 'next',
+  more: true,
+  progress: 0.42,
+  purgedThrough: 0,
+  receipt: null,
+  reset: null,
+};
+
+test('status', async ({ page, shoot }) => {
+  await signIn(page);
+  await page.goto('/settings');
+  await expect(page.getByText('Up to date')).toBeVisible();
+  await shoot('upToDate');
+
+  await page.context().route('**/sync/pull*', (route) => route.fulfill({ status: 503 }));
+  await page.getByRole('button', { name: 'Sync now' }).click();
+  await expect(page.getByText('Not synced')).toBeVisible();
+  await shoot('failed');
+});
+
+test('first sync', async ({ page, shoot }) => {
+  // The second page never comes, which holds the first sync still.
+  await page.context().route('**/sync/pull*', async (route) => {
+    if (!route.request().url().includes('since=next')) await route.fulfill({ json: HALF_DONE });
+  });
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Diary' }).click();
+  await expect(page.getByText('Fetching your diary: 42%')).toBeVisible();
+  await shoot('firstSync');
+});
