@@ -1,5 +1,6 @@
 import type { Change } from '@/db/changes';
 import { countEntries, type Place } from '@/db/diary/list';
+import { CAUGHT_UP } from '@/db/diary/searchIndex';
 import type { DiaryView } from '@/lib/diary/types';
 import { entryIdOf } from '@/lib/records';
 import { deleteAnnotation, saveNote, savePhoto } from '@/services/diary/annotations';
@@ -28,6 +29,7 @@ export const {
       ),
       providesTags: (result) => [
         'diary',
+        result?.pages[0]?.catchingUp ? CAUGHT_UP : null,
         ...imageTags(result?.pages.flatMap((page) => page.awaited)),
       ],
       // Each keystroke of a search is a query of its own.

@@ -1,9 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Annotations } from '@/components/diary/Annotations';
-import { EntryCollections } from '@/components/diary/EntryCollections';
-import { Snapshot } from '@/components/diary/Snapshot';
-import { Banner } from '@/components/ui/Banner';
-import { Body } from '@/components/ui/Body';
+import { EntryPage } from '@/components/diary/EntryPage';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { Loaded } from '@/components/ui/Loaded';
@@ -47,14 +43,7 @@ export default function EntryScreen({ postId }: { postId: string }) {
       <Loaded query={opened}>
         {({ entry }) =>
           entry ? (
-            <Body key={entry.postId}>
-              {entry.deleted && (
-                <Banner icon="alert-circle" tint="warn" text={t('diary.entry.deletedElsewhere')} />
-              )}
-              <Snapshot entry={entry} />
-              {!entry.deleted && <EntryCollections entry={entry} />}
-              <Annotations entry={entry} />
-            </Body>
+            <EntryPage key={entry.postId} entry={entry} />
           ) : (
             <EmptyState
               icon="bookmark-outline"

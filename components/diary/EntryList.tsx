@@ -50,6 +50,7 @@ export function EntryList({ filter, query = '', header, empty, renderFooter }: P
     <List
       ref={list}
       data={rows}
+      extraData={renderFooter}
       keyExtractor={({ entry }) => entry.postId}
       renderItem={({ item: { entry, opensMonth } }) => (
         <View>

@@ -11,6 +11,9 @@ const ENTRIES_PER_STEP = 200;
 const WORDS_PER_SEGMENT = 65_536;
 const IDS_PER_SECOND = 2 ** 20;
 
+/** Announced when the backlog empties, for a search that could not yet see every entry. */
+export const CAUGHT_UP = { type: 'diary', id: 'index' } as const;
+
 export async function hasBacklog(reader: Reader): Promise<boolean> {
   return (await reader.select().from(searchBacklog).limit(1)).length > 0;
 }
@@ -93,5 +96,7 @@ export async function indexStep(tx: Transaction): Promise<boolean> {
   await unindex(tx, entryIds);
   await index(tx, entryIds);
   await tx.delete(searchBacklog).where(isAmong(searchBacklog.entryId, entryIds));
-  return waiting.length > ENTRIES_PER_STEP;
+  const more = waiting.length > ENTRIES_PER_STEP;
+  if (!more) tx.announce(CAUGHT_UP.type, [CAUGHT_UP.id]);
+  return more;
 }

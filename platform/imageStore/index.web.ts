@@ -10,6 +10,7 @@ function nullIfMissing(error: unknown): null {
 export function openImageStore(accountId: string): ImageStore {
   const folderName = `images-${fileNameOf(accountId)}`;
   const addresses = new Map<string, string>();
+  let persisted: Promise<boolean> | undefined;
 
   async function handleOf(key: string, options?: { create: boolean }) {
     const root = await navigator.storage.getDirectory();
@@ -27,6 +28,8 @@ export function openImageStore(accountId: string): ImageStore {
 
   return {
     async write(key, bytes) {
+      // A browser short of space may clear a site that has not asked to stay.
+      persisted ??= navigator.storage.persist();
       const { file } = await handleOf(key, { create: true });
       const stream = await file.createWritable();
       await stream.write(bytes as Uint8Array<ArrayBuffer>);

@@ -31,6 +31,12 @@ test('a swipe lifts a gathered post to the top, with the same snapshot and full-
   });
 });
 
+test('a swipe completes an imported like, which had only its text', async () => {
+  await diary.gather([{ ...post, media: [], author: { ...post.author, id: '' } }]);
+  await diary.archive(post);
+  expect((await diary.row(post)).postSnapshot).toEqual(post);
+});
+
 test('archiving again beats the tombstone, even when the clock has gone back', async () => {
   await diary.archive(post);
   await deleteEntry(diary.context, post.id);

@@ -28,8 +28,11 @@ export function archivePost(
     const before = await findEntry(tx, post.firstId);
     const live = before?.deleted ? null : before;
     if (live?.keptAt != null) return null;
+    // A like imported from an X archive has text and no author, so the real post replaces it.
     const after = {
-      ...(live ? keptByHand(context, live) : newEntry(context, post, 'kept')),
+      ...(live?.postSnapshot.author.id
+        ? keptByHand(context, live)
+        : newEntry(context, post, 'kept')),
       ...(before && { seq: before.seq, extra: before.extra, ...userStamp(context, before) }),
       archivedAt: context.now(),
       heldUntil: context.now() + holdMs,

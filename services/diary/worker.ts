@@ -39,7 +39,6 @@ function chore({ signal }: AccountContext, job: () => Promise<number | null>) {
 export function startDiaryUpkeep(context: AccountContext): void {
   const { db, now, online } = context;
   let woke = true;
-  let behind = false;
 
   const tendImagesIn = chore(context, async () => {
     await removeUnusedImages(context);
@@ -52,14 +51,8 @@ export function startDiaryUpkeep(context: AccountContext): void {
   });
 
   const indexIn = chore(context, async () => {
-    if (!behind && !(await db.read(hasBacklog))) return null;
-    behind = await db.write(async (tx) => {
-      const more = await indexStep(tx);
-      // A search that said it was catching up can now be finished.
-      if (behind && !more) tx.announce('diary');
-      return more;
-    });
-    return behind ? 0 : null;
+    const more = (await db.read(hasBacklog)) && (await db.write(indexStep));
+    return more ? 0 : null;
   });
 
   const tend = () => {

@@ -15,6 +15,7 @@ test('diary', async ({ page, network, shoot }) => {
     author: 'ines_clay',
     text: 'Opened the kiln at dawn. The celadon finally broke green, on the ninth try. #pottery',
     photos: 1,
+    counts: { likes: 214, reposts: 18 },
   });
   await signIn(page);
   const picture = await page.getByTestId('post-media').locator('img').getAttribute('src');
@@ -38,15 +39,15 @@ test('diary', async ({ page, network, shoot }) => {
   );
   await addPhoto(page, await (await page.request.get(picture)).body());
   await expect(button(page, 'Undo')).toBeHidden();
-  await page.reload();
   await expect(page.getByTestId('annotation')).toHaveCount(2);
+  await page.getByTestId('snapshot').getByText('@ines_clay').hover();
   await shoot('entry');
 
   await button(page, 'Add note').click();
   await page
     .getByRole('textbox', { name: 'Note', exact: true })
     .fill('Ask her how slowly she cools it');
-  await button(page, 'Save').scrollIntoViewIfNeeded();
+  await expect(button(page, 'Save')).toBeInViewport();
   await shoot('writing');
   await button(page, 'Delete entry').click();
   await shoot('delete');
