@@ -176,7 +176,7 @@ CREATE TABLE `conversations` (
 	`unreadCount` integer DEFAULT 0 NOT NULL
 );
 --> statement-breakpoint
-CREATE INDEX `conversations_by_time` ON `conversations` (`lastMessageAt`);--> statement-breakpoint
+CREATE INDEX `conversations_by_time` ON `conversations` (`lastMessageAt`,`lastMessageId`);--> statement-breakpoint
 CREATE INDEX `conversations_by_unread` ON `conversations` (`unreadCount`);--> statement-breakpoint
 CREATE TABLE `correspondents` (
 	`id` text PRIMARY KEY NOT NULL,

@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 506ee607aa78
+  // schema 79e3bab07481

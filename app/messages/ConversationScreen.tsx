@@ -19,7 +19,7 @@ import { useGo } from '@/hooks/useGo';
 import { useInbox } from '@/hooks/useInbox';
 import { isGroup } from '@/lib/messages/conversationId';
 
-export default function ConversationScreen({ id }: { id: string }) {
+function Conversation({ id }: { id: string }) {
   const { t } = useTranslation();
   const go = useGo();
   const { failure, refresh, refreshing } = useInbox();
@@ -92,4 +92,9 @@ export default function ConversationScreen({ id }: { id: string }) {
       </AboveKeyboard>
     </Screen>
   );
+}
+
+// A link can hand the open screen another conversation, which must inherit nothing from this one.
+export default function ConversationScreen({ id }: { id: string }) {
+  return <Conversation key={id} id={id} />;
 }

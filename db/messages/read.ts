@@ -22,7 +22,7 @@ export async function listConversations(reader: Reader, limit: number): Promise<
     .from(conversations)
     .innerJoin(messages, eq(messages.id, conversations.lastMessageId))
     .where(gt(conversations.lastMessageAt, 0))
-    .orderBy(desc(conversations.lastMessageAt))
+    .orderBy(desc(conversations.lastMessageAt), desc(conversations.lastMessageId))
     .limit(limit);
   const pick = await directoryOf(
     reader,

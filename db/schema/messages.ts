@@ -16,7 +16,7 @@ export const conversations = sqliteTable(
     unreadCount: integer().notNull().default(0),
   },
   (table) => [
-    index('conversations_by_time').on(table.lastMessageAt),
+    index('conversations_by_time').on(table.lastMessageAt, table.lastMessageId),
     index('conversations_by_unread').on(table.unreadCount),
   ],
 );

@@ -118,3 +118,26 @@ test('without message access, the tab explains it and calls nothing', async ({ p
   await expect(page.getByRole('heading', { name: 'No message access' })).toBeVisible();
   expect(network.calls('messages')).toEqual([]);
 });
+
+test('the list follows what is read, over it on a phone and beside it on a tablet', async ({
+  page,
+  network,
+}) => {
+  for (const from of ['ben', 'cleo', 'dev']) network.addMessage({ from, text: `From ${from}` });
+  const unread = page.getByRole('button', { name: /1 unread/ });
+  await signIn(page);
+  await tab(page).click();
+  await unread.nth(1).click();
+  await expect(page.getByTestId('message')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(unread).toHaveCount(2);
+
+  await unread.first().click();
+  await expect(page.getByTestId('message')).toBeVisible();
+  await page.setViewportSize({ width: 1112, height: 844 });
+  await expect(page.getByTestId('conversation').first()).toBeVisible();
+  await expect(unread).toHaveCount(1);
+  await unread.click();
+  await expect(page.getByTestId('message')).toContainText('From ben');
+  await expect(unread).toHaveCount(0);
+});
