@@ -13,6 +13,7 @@ WORKDIR /app
 COPY --from=build /app/node_modules/libsql node_modules/libsql
 COPY --from=build /app/node_modules/@libsql node_modules/@libsql
 COPY --from=build /app/node_modules/@neon-rs node_modules/@neon-rs
+COPY --from=build /app/node_modules/detect-libc node_modules/detect-libc
 COPY --from=build /app/dist dist
 
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=8787 DATA_DIR=/data

@@ -1,5 +1,6 @@
 import { useCallback } from 'react';
 import { useDispatch } from 'react-redux';
+import { readableLink } from '@/lib/post/addresses';
 import { describeFailure } from '@/locales/failures';
 import { i18n } from '@/locales/i18n';
 import { handToBrowser } from '@/platform/handoff';
@@ -54,7 +55,7 @@ async function offer(dispatch: Store['dispatch'], openSettings: () => void, url:
   } as const;
   showMenu({
     title: i18n.t('readLater.saveLink'),
-    message: url.replace(/^https?:\/\/(www\.)?/i, '').replace(/^(.{60}).+/u, '$1…'),
+    message: readableLink(url),
     items: [...(choices.length > 0 ? choices : [connect]), inBrowser],
   });
 }

@@ -69,7 +69,7 @@ export default function WelcomeScreen({ onOpenDiary }: { onOpenDiary?: () => voi
               <SignInPanel onOpenDiary={onOpenDiary} />
             </Card>
           ) : (
-            promises
+            !onOpenDiary && promises
           )}
         </View>
       </ScrollView>

@@ -52,7 +52,8 @@ export function ConnectForm({
   async function submit() {
     if (busy) return;
     setBusy(true);
-    await onConnect(form).then(() => {
+    // A field that is not shown must not be the reason for a refusal.
+    await onConnect(isOther ? form : { ...form, scheme: '', field: '' }).then(() => {
       change(BLANK);
       showToast({ text: t('readLater.form.done'), icon: 'checkmark-circle' });
     }, setFailure);
