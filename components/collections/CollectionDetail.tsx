@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CollectionSummary } from '@/db/collections/read';
 import { useGo } from '@/hooks/useGo';
+import { isImported } from '@/lib/transfer/imports';
 import { EntryList } from '../diary/EntryList';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -20,7 +21,7 @@ export function CollectionDetail({
 }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { removePost, askToDelete } = useCollectionActions(collection);
+  const { removePost, showOptions, deleting } = useCollectionActions(collection);
   const { id, name, type, posts, offered } = collection;
   const openDiary = { label: t('collections.detail.empty.openDiary'), onPress: () => go('Diary') };
   return (
@@ -34,7 +35,12 @@ export function CollectionDetail({
             label={t('collections.editor.editTitle')}
             onPress={() => go('CollectionEditor', { id })}
           />
-          <IconButton icon="trash-outline" label={t('common.delete')} onPress={askToDelete} />
+          <IconButton
+            icon="ellipsis-horizontal"
+            label={t('common.more')}
+            busy={deleting}
+            onPress={showOptions}
+          />
         </>
       }
     >
@@ -58,7 +64,11 @@ export function CollectionDetail({
           />
         }
         renderFooter={({ postId, matchedTerms }) => (
-          <MatchFooter terms={matchedTerms} onRemove={() => removePost(postId)} />
+          <MatchFooter
+            imported={isImported(id)}
+            terms={matchedTerms}
+            onRemove={() => removePost(postId)}
+          />
         )}
       />
     </Screen>

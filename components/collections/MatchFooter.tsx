@@ -4,32 +4,24 @@ import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 
-/** Why a post is in the collection, and the way to take it out. */
-export function MatchFooter({
-  terms,
-  onRemove,
-}: {
+const ICONS = { matched: 'pricetag', imported: 'download', byHand: 'hand-left' } as const;
+
+interface Props {
   terms: readonly string[];
+  imported: boolean;
   onRemove: () => void;
-}) {
+}
+
+/** Why a post is in the collection, and the way to take it out. */
+export function MatchFooter({ terms, imported, onRemove }: Props) {
   const { t } = useTranslation();
-  const matched = terms.length > 0;
+  const unmatched = imported ? 'imported' : 'byHand';
+  const reason = terms.length > 0 ? 'matched' : unmatched;
   return (
     <View className="-mb-2 -me-1 -mt-3 flex-row items-center gap-1.5">
-      <Icon
-        name={matched ? 'pricetag' : 'hand-left'}
-        size={13}
-        tone={matched ? 'accent' : 'muted'}
-      />
-      <Text
-        variant="label"
-        tone={matched ? 'accent' : 'muted'}
-        numberOfLines={2}
-        className="flex-1"
-      >
-        {matched
-          ? t('collections.detail.matched', { terms: terms.join(', ') })
-          : t('collections.detail.byHand')}
+      <Icon name={ICONS[reason]} size={13} tone="accent" />
+      <Text variant="label" tone="accent" numberOfLines={2} className="flex-1 py-2">
+        {t(`collections.detail.${reason}`, { terms: terms.join(', ') })}
       </Text>
       <IconButton
         variant="plain"

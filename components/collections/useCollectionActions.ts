@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Collection } from '@/db/schema/collections';
 import { useGo } from '@/hooks/useGo';
+import { isImported } from '@/lib/transfer/imports';
 import {
   useDeleteCollectionMutation,
   useRemoveFromCollectionMutation,
@@ -11,7 +12,7 @@ import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
 export function useCollectionActions({ id, name, terms }: Collection) {
   const { t } = useTranslation();
   const go = useGo();
-  const [deleteCollection] = useDeleteCollectionMutation();
+  const [deleteCollection, { isLoading: deleting }] = useDeleteCollectionMutation();
   const [remove] = useRemoveFromCollectionMutation();
   const [restore] = useRestoreToCollectionMutation();
 
@@ -44,8 +45,21 @@ export function useCollectionActions({ id, name, terms }: Collection) {
       title: t('collections.delete.title', { name }),
       message: t('collections.delete.message'),
       // A manual collection that has terms was once smart, and may hold gathered posts.
-      items: (terms.length > 0 ? [false, true] : [false]).map(deletion),
+      items: (terms.length > 0 || isImported(id) ? [false, true] : [false]).map(deletion),
     });
 
-  return { removePost, askToDelete };
+  const showOptions = () =>
+    showMenu({
+      title: name,
+      items: [
+        {
+          icon: 'share-outline',
+          label: t('collections.detail.export'),
+          onPress: () => go('Transfer', { collection: id }),
+        },
+        { icon: 'trash', label: t('common.delete'), danger: true, onPress: askToDelete },
+      ],
+    });
+
+  return { removePost, showOptions, deleting };
 }

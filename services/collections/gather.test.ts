@@ -1,6 +1,7 @@
 import { deleteEntries } from '@/db/diary/tombstones';
 import { findPost } from '@/db/posts';
 import { collect, DAY, diaryTexts, summaryOf, textsIn } from '@/test/support/collections';
+import { importIdOf } from '@/lib/transfer/imports';
 import { makePost } from '@/test/support/posts';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { saveNote } from '../diary/annotations';
@@ -166,6 +167,29 @@ describe('deleting a collection of 50 gathered posts', () => {
     await swipe(await reader.db.read((db) => findPost(db, posts[2].id)));
     await deleteCollection(reader, { id, withGathered: true });
     expect(await diaryTexts(reader)).toEqual(['kiln 1', 'kiln 2']);
+  });
+
+  test('can undo an import, whose posts matched no term', async () => {
+    const imported = await collect(reader, [], { id: importIdOf('likes', x.me), type: 'manual' });
+    await addByHand(reader, { collectionId: imported, postId: posts[0].id });
+    for (const each of [id, imported])
+      await deleteCollection(reader, { id: each, withGathered: true });
+    expect(await diaryTexts(reader)).toEqual([]);
+  });
+
+  test('like filling and listing it, scans no table that grows with the diary', async () => {
+    await summaryOf(reader, id);
+    await deleteCollection(reader, { id, withGathered: true });
+    const { statements, raw } = reader.connection;
+    const steps = statements().flatMap((sql) =>
+      raw
+        .prepare(`explain query plan ${sql}`)
+        .all()
+        .map((step) => step.detail),
+    );
+    const wholeTable = /^SCAN (entries|collection_items|annotations)\b|\(deleted=\?\)/;
+    expect(steps.join()).toContain('items_by_collection');
+    expect(steps.filter((step) => wholeTable.test(step))).toEqual([]);
   });
 
   test('spares a post that was added by hand, or that another collection holds', async () => {

@@ -5,13 +5,16 @@ import { annotationsOf, entriesOf, membershipsOf } from '@/db/diary/read';
 import { deleteEntries } from '@/db/diary/tombstones';
 import type { CollectionItem } from '@/db/schema/collections';
 import { entryIdOf, userStamp } from '@/lib/records';
+import { isImported } from '@/lib/transfer/imports';
 import type { AccountContext } from '../context';
 
 const BATCH = 500;
 
 /** Of the posts just taken out, those that the user never touched and no other collection holds. */
 async function unwanted(reader: Reader, items: readonly CollectionItem[]) {
-  const postIds = items.flatMap((item) => (item.matchedTerms.length > 0 ? item.postId : []));
+  const postIds = items
+    .filter((item) => item.matchedTerms.length > 0 || isImported(item.collectionId))
+    .map((item) => item.postId);
   const notes = await annotationsOf(reader, postIds.map(entryIdOf));
   const memberships = await membershipsOf(reader, postIds);
   const wanted = new Set([

@@ -53,6 +53,20 @@ test('collections', async ({ page, shoot, network }) => {
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
   await shoot('assign');
 
+  await page.goto('/collections');
+  await page.getByTestId('collection').filter({ hasText: 'Code and coffee' }).click();
+  await press('More options');
+  await press('Delete');
+  await shoot('delete');
+  await press('Delete its gathered posts too');
+  await expect(page.getByText('Collection deleted')).toBeVisible();
+  await page.goto('/collections/edit?term=coffee');
+  await press('Save');
+  await expect(page.getByText('more posts match')).toBeVisible();
+  await shoot('offer');
+  await press('Add them');
+  await expect(page.getByText('Matched coffee').first()).toBeVisible();
+
   await page.goto('/settings/background');
   await expect(page.getByText('No run yet')).toBeVisible();
   await shoot('background');
