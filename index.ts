@@ -1,8 +1,10 @@
 import { registerRootComponent } from 'expo';
-// First, so that the database is opening while the interface's code loads.
-import { accounts, ready, store } from './runtime';
-import './background';
 import { createElement } from 'react';
 import { App } from './app/App';
+import './background';
+import { accounts, ready, store } from './runtime';
 
-registerRootComponent(() => createElement(App, { accounts, store, ready }));
+// Modules run on first use. Using these now has the database opening while the interface loads.
+const runtime = { accounts, store, ready };
+
+registerRootComponent(() => createElement(App, runtime));

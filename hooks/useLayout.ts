@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const WIDE_FROM = 768;
 const TAB_BAR = { height: 64, inset: 20 };
+export const MAIN_BUTTON_ROOM = 80;
 
 /** Tabs live in the list pane. All else opens in the detail pane: over it, or beside it if wide. */
 export const Pane = createContext<'list' | 'detail'>('detail');

@@ -5,7 +5,6 @@ import { useTranslation } from 'react-i18next';
 import { useColors } from '@/components/ui/theme/Theme';
 import { ReturnToWelcome } from '@/hooks/useAccount';
 import { useBackgroundRefresh } from '@/hooks/useBackgroundRefresh';
-import { useWide } from '@/hooks/useLayout';
 import { layoutDirection } from '@/platform/window';
 import { linking, tabsAt } from './linking';
 import { createPaneNavigator } from './PaneNavigator';
@@ -21,13 +20,13 @@ const AT_DIARY = { routes: [tabsAt('Diary')] };
 const RAIL_SIDE = layoutDirection === 'rtl' ? 'right' : 'left';
 
 function TabScreens() {
-  const wide = useWide();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{
         headerShown: false,
-        tabBarPosition: wide ? RAIL_SIDE : 'bottom',
+        // The phone's bar floats, so it needs no other position, and a change would reset scrolling.
+        tabBarPosition: RAIL_SIDE,
         sceneStyle: { backgroundColor: useColors().page },
       }}
     >

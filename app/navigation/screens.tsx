@@ -17,7 +17,7 @@ const all = Object.entries(routes as Record<string, Route<object>>).map(
       );
     }
 
-    return { ...route, name, component: RoutedScreen, preload: Content.preload };
+    return { ...route, name, component: RoutedScreen };
   },
 );
 

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
-import { useTabBarFrame, useWide } from '@/hooks/useLayout';
+import { MAIN_BUTTON_ROOM, useTabBarFrame, useWide } from '@/hooks/useLayout';
 import { useObservable } from '@/hooks/useObservable';
 import { overlays, TOAST_MS } from '@/store/overlays';
 import { Icon } from './Icon';
@@ -12,7 +12,7 @@ import { SHADOWS } from './theme/tokens';
 
 const WIDTH = { width: '100%', maxWidth: 440 } as const;
 
-/** Shows what `showToast` says, above the tab bar and beside the main button. */
+/** Shows what `showToast` says, above the tab bar and the main button. */
 export function ToastHost() {
   const toast = useObservable(overlays.toast);
   const bar = useTabBarFrame();
@@ -28,12 +28,8 @@ export function ToastHost() {
 
   const action = toast?.action;
   return (
-    <OnKeyboard bottom={bar.bottom + bar.height + 20}>
-      <View
-        role="status"
-        pointerEvents="box-none"
-        className={`items-center ps-5 ${wide ? 'pe-5' : 'pe-24'}`}
-      >
+    <OnKeyboard bottom={bar.bottom + bar.height + (wide ? 20 : MAIN_BUTTON_ROOM + 8)}>
+      <View role="status" pointerEvents="box-none" className="items-center px-5">
         {toast && (
           <Appear rise style={WIDTH}>
             <View

@@ -4,22 +4,20 @@ import { createObservable } from '@/lib/observable';
 import { ErrorState } from './Loaded';
 
 /**
- * A component whose code loads on first use, or ahead of it with `preload`. `React.lazy` would hold
+ * A component whose code loads on first use. `React.lazy` would hold
  * its fallback for 300 ms however fast the code came, and would never retry a failed download.
  */
 export function deferred<Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
 ) {
   const code = createObservable<{ default: ComponentType<Props> } | 'failed' | null>(null);
-  const preload = () => load().then(code.set, () => code.set('failed'));
+  const fetchCode = () => load().then(code.set, () => code.set('failed'));
 
-  function Deferred(props: Props) {
+  return function Deferred(props: Props) {
     const loaded = useObservable(code);
-    useEffect(() => void preload(), []);
+    useEffect(() => void fetchCode(), []);
     if (loaded === 'failed')
-      return <ErrorState error={{ kind: 'unreachable' }} onRetry={preload} />;
+      return <ErrorState error={{ kind: 'unreachable' }} onRetry={fetchCode} />;
     return loaded && <loaded.default {...props} />;
-  }
-
-  return Object.assign(Deferred, { preload });
+  };
 }

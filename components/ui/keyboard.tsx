@@ -6,11 +6,19 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 /** Fills its parent, and shrinks so that its last child sits on the keyboard. */
 export function AboveKeyboard({ children }: PropsWithChildren) {
+  // The keyboard covers the home bar, so the room left for that is taken back.
+  const { bottom } = useSafeAreaInsets();
   return (
-    <KeyboardAvoidingView behavior="padding" automaticOffset style={{ flex: 1 }}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      automaticOffset
+      keyboardVerticalOffset={-bottom}
+      style={{ flex: 1 }}
+    >
       {children}
     </KeyboardAvoidingView>
   );
