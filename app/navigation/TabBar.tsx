@@ -94,7 +94,10 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     );
   }
   return (
-    <View className="absolute inset-x-5 rounded-full" style={{ ...frame, ...SHADOWS.floating }}>
+    <View
+      className="absolute inset-x-5 z-10 rounded-full"
+      style={{ ...frame, ...SHADOWS.floating }}
+    >
       <View className="absolute inset-0 overflow-hidden rounded-full border border-line">
         <Glass />
       </View>
