@@ -15,9 +15,11 @@ const ASPECT = { usual: 4 / 3, tallest: 3 / 4, widest: 2 };
 function useShape(uri: string | null) {
   const [aspect, setAspect] = useState(ASPECT.usual);
   useEffect(() => {
+    // The web's `getSize` takes callbacks only.
     if (uri)
-      Image.getSize(uri).then(
-        ({ width, height }) => setAspect(width / height),
+      Image.getSize(
+        uri,
+        (width, height) => setAspect(width / height),
         () => setAspect(ASPECT.usual),
       );
   }, [uri]);

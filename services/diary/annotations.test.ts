@@ -65,6 +65,14 @@ test('an edit is a tombstone and a new note in the same place', async () => {
   ]);
 });
 
+test('an edit is stamped later than the note it replaces, even on a slow clock', async () => {
+  await diary.note(post, 'v1');
+  const [{ id, updatedAt }] = await diary.rows(annotations);
+  diary.clock.time -= 5000;
+  await diary.note(post, 'v2', id);
+  expect((await diary.rows(annotations)).map((row) => row.updatedAt - updatedAt)).toEqual([1, 1]);
+});
+
 test('an edit survives its note being deleted meanwhile', async () => {
   await diary.note(post, 'v1');
   const [{ id }] = await written();

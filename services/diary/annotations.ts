@@ -38,7 +38,7 @@ async function annotate(
     kind: content.imageSyncKey ? 'image' : 'text',
     createdAt: createdAt + index,
     ...content,
-    ...userStamp(context),
+    ...userStamp(context, replaced),
     deleted: false,
     seq: null,
     extra: replaced?.deleted ? null : (replaced?.extra ?? null),
