@@ -47,24 +47,29 @@ function readBody(body: string) {
   try {
     const { kind, fields } = bodySchema.parse(JSON.parse(body));
     // The fields are used as they came: the parsed copy would lack what a snapshot has gained.
-    BODIES[kind].parse(fields);
-    const unknown = Object.entries(fields).filter(([name]) => !(name in BODIES[kind].shape));
-    return { kind, fields, extra: unknown.length > 0 ? Object.fromEntries(unknown) : null };
+    const known = BODIES[kind].parse(fields);
+    const unknown = Object.keys(fields).filter((name) => !(name in known));
+    const extra =
+      unknown.length > 0 ? Object.fromEntries(unknown.map((name) => [name, fields[name]])) : null;
+    return { kind, fields, extra };
   } catch {
     return null;
   }
 }
 
-export function fromEnvelope({ mediaKeys, body, ...stamp }: NumberedEnvelope): LocalRecord {
-  const clean = { ...stamp, unsent: false, extra: null };
+export function fromEnvelope(envelope: NumberedEnvelope): LocalRecord {
+  const { id, updatedAt, device, deleted, seq, mediaKeys, body } = envelope;
+  const read = body === null ? null : readBody(body);
+  const clean = { id, updatedAt, device, deleted, seq, unsent: false, extra: read?.extra ?? null };
   if (body === null)
     return { kind: 'annotation', row: { ...DELETED_NOTE, ...clean, deleted: true } };
 
-  const read = readBody(body);
   // An entry under another post's id would break a constraint, and with it every later pull.
-  if (!read || (read.kind === 'entry' && stamp.id !== entryIdOf(String(read.fields.postId))))
+  if (!read || (read.kind === 'entry' && id !== entryIdOf(String(read.fields.postId))))
     return { kind: 'foreign', row: { ...clean, mediaKeys, body } };
 
-  const row = { ...read.fields, ...clean, extra: read.extra, heldUntil: null };
-  return { kind: read.kind, row } as LocalRecord;
+  return {
+    kind: read.kind,
+    row: Object.assign(read.fields, clean, { heldUntil: null }),
+  } as LocalRecord;
 }
