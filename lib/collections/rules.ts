@@ -1,7 +1,7 @@
 import { addTerms, termKey } from '../words/terms';
 import type { CollectionSettings } from './types';
 
-export const LONGEST_NAME = 60;
+const LONGEST_NAME = 60;
 export const MOST_TERMS = 20;
 
 export const BLANK_SETTINGS: CollectionSettings = {

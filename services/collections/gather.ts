@@ -19,8 +19,7 @@ export interface Find {
   terms: string[];
 }
 
-export const itemIdOf = ({ collectionId, post }: Find) =>
-  membershipIdOf(collectionId, post.firstId);
+const itemIdOf = ({ collectionId, post }: Find) => membershipIdOf(collectionId, post.firstId);
 
 export const newItem = (context: AccountContext, find: Find, addedAt: number): CollectionItem => ({
   id: itemIdOf(find),
