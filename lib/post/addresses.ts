@@ -11,9 +11,6 @@ function address(webUrl: string, path: string, query: Record<string, string | nu
 export const permalink = (webUrl: string, post: Pick<Post, 'id'> & Partial<Pick<Post, 'author'>>) =>
   `${webUrl}/${encodeURIComponent(post.author?.handle || 'i')}/status/${post.id}`;
 
-export const profileAddress = (webUrl: string, handle: string) =>
-  `${webUrl}/${encodeURIComponent(handle)}`;
-
 export const postIntent = (webUrl: string, draft: { text: string; replyToId?: string | null }) =>
   address(webUrl, '/intent/tweet', { in_reply_to: draft.replyToId, text: draft.text });
 

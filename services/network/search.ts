@@ -6,7 +6,6 @@ import { fetchPage, type PostPage, type RangeOptions } from './pages';
 import { request, type CallOptions } from './request';
 
 export const LONGEST_QUERY = 512;
-export { SEARCH_REACH_MS };
 
 const SEARCH = { endpoint: 'search', path: '/2/tweets/search/recent' };
 const SMALLEST_PAGE = 10;

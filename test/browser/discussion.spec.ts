@@ -43,7 +43,8 @@ test('the opened post stays in view under a long chain of ancestors', async ({ p
   for (let step = 1; step <= 9; step++)
     last = network.addPost({ author: 'ben', text: `Step ${step}`, replyTo: last });
   await signIn(page);
-  for (const _visit of ['fetched', 'saved']) {
+  // The first visit fetches the chain, and the second finds it saved.
+  for (let visit = 0; visit < 2; visit++) {
     await page.goto(`/post/${last.id}`);
     await expect(page.getByText('No replies yet')).toBeVisible();
     await expect(button(page, 'Refresh').getByRole('progressbar')).toBeHidden();
