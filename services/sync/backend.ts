@@ -58,7 +58,8 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
         body: JSON.stringify({ ...push, device: context.deviceId }),
         timeoutMs: RECORDS_TIMEOUT_MS,
       });
-      return response.status === 409 ? null : read(response, pushReplySchema);
+      if (response.status === 409 && (await response.text()).includes('pullFirst')) return null;
+      return read(response, pushReplySchema);
     },
 
     async upload(key: string, bytes: Uint8Array): Promise<Refusal['reason'] | 'uploaded'> {

@@ -40,8 +40,8 @@ async function runCycle(cycle: Cycle): Promise<boolean> {
   // A photo that cannot get through holds back its own annotation, not everything else.
   const [upload] = await Promise.allSettled([uploadImages(cycle)]);
   if (!(await push(cycle))) return true;
-  if (upload.status === 'rejected') throw upload.reason;
   await downloadImages(cycle);
+  if (upload.status === 'rejected') throw upload.reason;
   await report(context, { succeededAt: context.now(), failure: refusalFailure(cycle) });
   return imagesAreWaiting(cycle);
 }

@@ -153,9 +153,13 @@ describe('failures', () => {
     [{ status: 503 }, { kind: 'syncServerError', status: 503 }],
     [{ status: 200, body: '<h1>Hotel sign-in</h1>' }, { kind: 'syncBadReply' }],
     [{ drop: true }, { kind: 'unreachable' }],
+    [{ status: 409 }, { kind: 'syncServerError', status: 409 }],
   ];
   for (const [fault, failure] of faults)
-    test(`${failure.kind} is shown, and the change goes later`, async ({ world, phone }) => {
+    test(`${fault.status ?? 'no reply'} is shown as ${failure.kind}, and the change goes later`, async ({
+      world,
+      phone,
+    }) => {
       await keep(phone, 'Kiln');
       world.server.fail('push', { ...fault, times: 1 });
       await expect(sync(phone)).rejects.toThrow(failure.kind);
