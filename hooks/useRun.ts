@@ -10,8 +10,6 @@ interface Mutation<Arg, Result> {
   ): ThunkAction<{ unwrap(): Promise<Result> }, unknown, unknown, UnknownAction>;
 }
 
-export type Run = ReturnType<typeof useRun>;
-
 /** Runs a mutation without following its state, so the caller never re-renders for it. */
 export function useRun() {
   const dispatch = useDispatch<Store['dispatch']>();
