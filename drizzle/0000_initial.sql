@@ -217,6 +217,15 @@ CREATE INDEX `posts_by_post` ON `posts` (`postId`);--> statement-breakpoint
 CREATE INDEX `posts_by_author` ON `posts` (`authorId`);--> statement-breakpoint
 CREATE INDEX `posts_by_conversation` ON `posts` (`conversationId`);--> statement-breakpoint
 CREATE INDEX `posts_by_age` ON `posts` (`fetchedAt`);--> statement-breakpoint
+CREATE TABLE `profiles` (
+	`handle` text PRIMARY KEY NOT NULL,
+	`profile` text,
+	`refusal` text,
+	`coverage` text,
+	`sampled` integer DEFAULT false NOT NULL,
+	`openedAt` integer NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE `reactions` (
 	`postId` text PRIMARY KEY NOT NULL,
 	`likedAt` integer,

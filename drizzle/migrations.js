@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 79e3bab07481
+  // schema 36de37dfaa0e

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccountPicker } from '@/components/insights/AccountPicker';
+import { AccountRow } from '@/components/insights/AccountRow';
+import { Insights } from '@/components/insights/Insights';
+import { Body } from '@/components/ui/Body';
+import { Card } from '@/components/ui/Card';
+import { IconButton } from '@/components/ui/IconButton';
+import { Screen } from '@/components/ui/Screen';
+import { useAccount } from '@/hooks/useAccount';
+import { useGo } from '@/hooks/useGo';
+import { useProfile } from '@/hooks/useProfile';
+import { SAMPLE_SIZE } from '@/lib/insights/types';
+
+export default function InsightsScreen() {
+  const { t } = useTranslation();
+  const { user } = useAccount();
+  const go = useGo();
+  const [handle, setHandle] = useState(user.handle);
+  const [picking, setPicking] = useState(false);
+  const state = useProfile(handle, SAMPLE_SIZE);
+  const isMine = handle.toLowerCase() === user.handle.toLowerCase();
+  const account =
+    state.saved?.profile ?? (isMine ? user : { handle, name: handle, avatarUrl: null });
+
+  return (
+    <Screen
+      title={t('insights.title')}
+      subtitle={t(isMine ? 'insights.yourHabits' : 'insights.theirHabits')}
+      actions={
+        <IconButton
+          icon="refresh"
+          label={t('common.refresh')}
+          busy={state.loading}
+          onPress={state.refresh}
+        />
+      }
+    >
+      <Body key={handle} className="max-w-5xl gap-3 p-3">
+        <Card className="flex-row items-center p-2 pe-4">
+          <AccountRow
+            account={account}
+            label={t('insights.picker.open', { name: account.name })}
+            onPress={() => go('Profile', { handle })}
+            className="flex-1"
+          />
+          <IconButton
+            variant="soft"
+            icon="people"
+            label={t('insights.picker.title')}
+            onPress={() => setPicking(true)}
+          />
+        </Card>
+        <Insights handle={handle} state={state} />
+      </Body>
+      {picking && (
+        <AccountPicker
+          onClose={() => setPicking(false)}
+          onChoose={(chosen) => {
+            setHandle(chosen);
+            setPicking(false);
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

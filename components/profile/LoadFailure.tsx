@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+import { useOnline } from '@/hooks/useAccount';
+import type { ProfileState } from '@/hooks/useProfile';
+import { describeFailure } from '@/locales/failures';
+import { Banner } from '../ui/Banner';
+
+/** Says why saved posts may be behind. Offline, the screen's own strip says as much. */
+export function LoadFailure({ state, partial }: { state: ProfileState; partial?: boolean }) {
+  const { t } = useTranslation();
+  const online = useOnline();
+  if (!state.error || !state.saved?.posts || !(online || partial)) return null;
+  const reason = describeFailure(state.error);
+  return (
+    <Banner
+      icon="alert-circle"
+      tint="warn"
+      text={t(partial ? 'insights.partial' : 'insights.stale', { reason })}
+      action={{ label: t('common.retry'), onPress: state.refresh }}
+    />
+  );
+}

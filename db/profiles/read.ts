@@ -1,0 +1,64 @@
+import { count, desc, eq, ne, sql } from 'drizzle-orm';
+import { SAMPLE_SIZE, type SavedProfile } from '@/lib/insights/types';
+import { listedId } from '@/lib/post/facts';
+import { compareIds } from '@/lib/post/ids';
+import type { Author } from '@/lib/post/types';
+import type { Reader } from '../database';
+import { heldPosts } from '../posts';
+import { posts } from '../schema/posts';
+import { profiles } from '../schema/profiles';
+
+const MOST_AUTHORS = 500;
+
+export const holderOf = (handle: string) => `profile:${handle}`;
+
+export async function profileRow(reader: Reader, handle: string) {
+  const [row] = await reader.select().from(profiles).where(eq(profiles.handle, handle));
+  return row;
+}
+
+/** Newest first, including any that lie beyond a gap. */
+export async function profilePosts(reader: Reader, handle: string) {
+  const held = await heldPosts(reader, holderOf(handle));
+  return held.sort((a, b) => compareIds(listedId(b), listedId(a)));
+}
+
+export async function readProfile(reader: Reader, handle: string): Promise<SavedProfile | null> {
+  const row = await profileRow(reader, handle);
+  if (!row) return null;
+  const { profile, refusal, coverage } = row;
+  if (!coverage) return { profile, refusal, posts: null, hasOlder: false };
+  // A sample with a hole would misreport the account, so it ends at the first gap.
+  const [gap] = coverage.gaps;
+  const sample = (await profilePosts(reader, handle))
+    .filter((post) => !gap || compareIds(listedId(post), gap.untilId) >= 0)
+    .slice(0, SAMPLE_SIZE);
+  return { profile, refusal, posts: sample, hasOlder: !!gap && sample.length < SAMPLE_SIZE };
+}
+
+/** The accounts that were opened, the latest first. */
+export async function recentProfiles(reader: Reader): Promise<Author[]> {
+  const rows = await reader
+    .select({ profile: profiles.profile })
+    .from(profiles)
+    .orderBy(desc(profiles.openedAt));
+  return rows.flatMap((row) => row.profile ?? []);
+}
+
+/** The authors of cached posts, the most frequent first. Counting them reads only an index. */
+export async function cachedAuthors(reader: Reader): Promise<Author[]> {
+  const frequent = reader
+    .select({ latest: sql`max(rowid)`.as('latest'), total: count().as('total') })
+    .from(posts)
+    .where(ne(posts.authorId, ''))
+    .groupBy(posts.authorId)
+    .orderBy(desc(count()))
+    .limit(MOST_AUTHORS)
+    .as('frequent');
+  const rows = await reader
+    .select({ author: sql<string>`${posts.post} -> 'author'` })
+    .from(frequent)
+    .innerJoin(posts, eq(sql`${posts}.rowid`, frequent.latest))
+    .orderBy(desc(frequent.total));
+  return rows.map((row) => JSON.parse(row.author) as Author).filter((author) => author.handle);
+}
