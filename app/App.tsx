@@ -16,7 +16,9 @@ import { ToastHost } from '@/components/ui/ToastHost';
 import { AccountsProvider } from '@/hooks/useAccount';
 import type { Accounts } from '@/services/accounts/types';
 import type { Store } from '@/store/store';
+import { preloadTimeline } from '@/store/timeline';
 import { Entrance } from './Entrance';
+import { warmUp } from './warmUp';
 
 interface Props {
   accounts: Accounts;
@@ -29,8 +31,9 @@ export function App({ accounts, store, ready }: Props) {
   const [started, setStarted] = useState(false);
   useEffect(() => {
     void loadIcons();
-    void ready.then(() => setStarted(true));
-  }, [ready]);
+    warmUp();
+    void ready.then(() => preloadTimeline(store)).then(() => setStarted(true));
+  }, [ready, store]);
 
   return (
     <Provider store={store}>

@@ -7,6 +7,9 @@ import { overlays } from '@/store/overlays';
 import { followDatabase, startAccountWork, type Store } from '@/store/store';
 import { Navigation } from './navigation/Navigation';
 
+/** The first screen has the database and the processor to itself for this long. */
+const FIRST_SCREEN_MS = 300;
+
 const Viewer = deferred(() => import('@/components/viewer/Viewer'));
 
 function ViewerHost() {
@@ -16,7 +19,10 @@ function ViewerHost() {
 
 export function OpenedAccount({ context, store }: { context: AccountContext; store: Store }) {
   useLayoutEffect(() => followDatabase(store, context.db), [store, context]);
-  useEffect(() => startAccountWork(context), [context]);
+  useEffect(() => {
+    const timer = setTimeout(() => startAccountWork(context), FIRST_SCREEN_MS);
+    return () => clearTimeout(timer);
+  }, [context]);
   return (
     <OpenAccount value={context}>
       <Navigation />

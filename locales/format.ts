@@ -1,11 +1,11 @@
-import { i18n, type DateFormat } from './i18n';
+import { formatNumber, i18n, type DateFormat } from './i18n';
 
 const MINUTE = 60_000;
 
 export const formatTime = (time: number, format: DateFormat) =>
   i18n.t(`common.formats.${format}`, { time });
 
-export const formatNumber = (value: number) => i18n.t('common.formats.number', { value });
+export { formatNumber };
 
 /** 950, 1.2K, 48K, 3.4M. Hermes on iOS has no compact notation. */
 export function formatCount(count: number): string {

@@ -38,6 +38,5 @@ for (const [name, options] of Object.entries(DATE_FORMATS)) {
 }
 
 let numbers: Intl.NumberFormat | undefined;
-i18n.services.formatter?.add('number', (value: number) =>
-  (numbers ??= new Intl.NumberFormat()).format(value),
-);
+export const formatNumber = (value: number) => (numbers ??= new Intl.NumberFormat()).format(value);
+i18n.services.formatter?.add('number', formatNumber);

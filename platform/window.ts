@@ -9,10 +9,3 @@ export function dressWindow(theme: Preferences['theme'], background: string): vo
   Appearance.setColorScheme(theme === 'system' ? 'unspecified' : theme);
   void setBackgroundColorAsync(background);
 }
-
-/** Sets a text's own direction. In a right-to-left layout React Native swaps `left` and `right`. */
-export const textFlow = (direction: 'ltr' | 'rtl') =>
-  ({
-    writingDirection: direction,
-    textAlign: direction === layoutDirection ? 'left' : 'right',
-  }) as const;

@@ -1,7 +1,7 @@
-import { getLocales } from 'expo-localization';
 import type { Preferences } from '@/lib/preferences';
+import { i18n } from '@/locales/i18n';
 
-export const layoutDirection = getLocales()[0].textDirection;
+export const layoutDirection = i18n.dir(navigator.language);
 
 export function dressWindow(theme: Preferences['theme'], background: string): void {
   const root = document.documentElement;
@@ -10,5 +10,3 @@ export function dressWindow(theme: Preferences['theme'], background: string): vo
   root.style.backgroundColor = background;
   document.querySelector('meta[name="theme-color"]')?.setAttribute('content', background);
 }
-
-export const textFlow = (direction: 'ltr' | 'rtl') => ({ writingDirection: direction });

@@ -8,6 +8,7 @@ import type { AccountContext } from '@/services/context';
 /**
  * The one API; each area injects its endpoints. Tags are the database's topics, so a query names
  * what it reads and is refreshed by any commit that announces it. Mutations invalidate nothing.
+ * A commit that names ids reaches only the queries that name one of them.
  */
 export const api = createApi({
   baseQuery: fakeBaseQuery<Failure>(),

@@ -7,6 +7,7 @@ import { readingOf } from '@/services/timeline/reading';
 import { fillGap, loadOlder, refreshFeed } from '@/services/timeline/refresh';
 import { api, fromDatabase, fromService } from './api';
 import { primeCards } from './posts';
+import type { Store } from './store';
 
 export { readingOf };
 
@@ -39,7 +40,7 @@ const timelineApi = api.injectEndpoints({
         return feed;
       }),
       providesTags: (_result, _error, { feed }) => [{ type: 'timeline', id: feed }],
-      keepUnusedDataFor: 0,
+      keepUnusedDataFor: 5,
     }),
     unread: build.query<string[], Feed>({
       queryFn: fromDatabase(unreadIds),
@@ -60,6 +61,18 @@ const timelineApi = api.injectEndpoints({
     loadOlder: build.mutation({ queryFn: fromService(loadOlder) }),
   }),
 });
+
+/** Reads what the timeline opens with, so that the app's first render is of posts. */
+export const preloadTimeline = ({ dispatch, getState }: Store) =>
+  Promise.all([
+    dispatch(
+      timelineApi.endpoints.feed.initiate(
+        { feed: 'home', filter: getState().filter },
+        { subscribe: false },
+      ),
+    ),
+    dispatch(timelineApi.endpoints.unread.initiate('home', { subscribe: false })),
+  ]);
 
 export const {
   useFeedQuery,

@@ -1,14 +1,14 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { Marks } from '@/db/marks';
 import { usePostActions } from '@/hooks/usePostActions';
 import type { Post } from '@/lib/post/types';
 import { shownCounts } from '@/lib/reactions';
 import { formatCount } from '@/locales/format';
 import { Icon } from '../ui/Icon';
+import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { TINTS } from '../ui/tones';
+import { WORDS } from './words';
 
 const LOOKS = {
   reply: { icon: 'chatbubble-outline', tone: 'muted', tint: null },
@@ -42,7 +42,7 @@ function ActionChip({ state, count, ...tap }: ChipProps) {
   return (
     <Tap
       {...tap}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1.5 rounded-control px-2 ${tint ? TINTS[tint] : ''}`}
+      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-control px-1.5 ${tint ? TINTS[tint] : ''}`}
     >
       <Icon name={icon} size={19} tone={tone} />
       {count ? (
@@ -63,39 +63,38 @@ interface Props {
 }
 
 export function ActionBar({ post, marks, onUnarchive, className = '' }: Props) {
-  const { t } = useTranslation();
   const actions = usePostActions();
   const states = actionStates(marks);
   const { likes, reposts } = shownCounts(post, marks);
   return (
-    <View className={`flex-row flex-wrap justify-between ${className}`}>
+    <Box className={`flex-row flex-wrap justify-between ${className}`}>
       <ActionChip
         state="reply"
-        label={t('post.reply')}
+        label={WORDS.reply}
         count={post.replyCount}
         onPress={() => actions.reply(post)}
       />
       <ActionChip
         state={states.repost}
-        label={t(`post.${states.repost}`)}
+        label={WORDS[states.repost]}
         count={reposts}
         onPress={() => actions.repost(post)}
       />
       <ActionChip
         state={states.like}
-        label={t(`post.${states.like}`)}
+        label={WORDS[states.like]}
         count={likes}
         onPress={() => actions.like(post)}
       />
       {marks?.archived && onUnarchive ? (
-        <ActionChip state="unarchive" label={t('post.unarchive')} onPress={onUnarchive} />
+        <ActionChip state="unarchive" label={WORDS.unarchive} onPress={onUnarchive} />
       ) : (
         <ActionChip
           state={states.archive}
-          label={t(`post.${states.archive}`)}
+          label={WORDS[states.archive]}
           onPress={() => actions.archive(post)}
         />
       )}
-    </View>
+    </Box>
   );
 }

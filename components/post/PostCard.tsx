@@ -1,5 +1,3 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useLookup } from '@/hooks/useLookup';
 import { usePostActions } from '@/hooks/usePostActions';
 import type { Post } from '@/lib/post/types';
@@ -9,6 +7,7 @@ import { Swipe } from '../ui/swipe/Swipe';
 import { Tap } from '../ui/Tap';
 import { ActionBar, actionStates } from './ActionBar';
 import { PostFrame, type PostFrameProps } from './PostFrame';
+import { WORDS } from './words';
 
 type Props = { post: Post } & Pick<
   PostFrameProps,
@@ -17,7 +16,6 @@ type Props = { post: Post } & Pick<
 
 /** A live post in a list: swipe right to archive it, left to reply. */
 export function PostCard({ post, ...look }: Props) {
-  const { t } = useTranslation();
   const actions = usePostActions();
   const marks = useLookup(postMarks, post.firstId);
 
@@ -25,44 +23,40 @@ export function PostCard({ post, ...look }: Props) {
   const spoken = { ...actionStates(marks), profile: 'openProfile', menu: 'menu' } as const;
   const spokenActions = Object.entries(spoken).map(([name, key]) => ({
     name,
-    label: t(`post.${key}`),
+    label: WORDS[key],
   }));
   const hints = {
-    right: { icon: 'bookmark', label: t(marks?.archived ? 'post.open' : 'post.archive') },
-    left: { icon: 'chatbubble', label: t('post.reply') },
+    right: { icon: 'bookmark', label: marks?.archived ? WORDS.open : WORDS.archive },
+    left: { icon: 'chatbubble', label: WORDS.reply },
   } as const;
 
   if (marks?.deletedAt) return null;
   return (
-    <View className="pb-2">
-      <Swipe
-        id={post.id}
-        hints={hints}
-        onSwipe={(direction) =>
-          direction === 'right' ? actions.archive(post) : actions.reply(post)
+    <Swipe
+      id={post.id}
+      hints={hints}
+      onSwipe={(direction) => (direction === 'right' ? actions.archive(post) : actions.reply(post))}
+    >
+      <PostFrame
+        {...look}
+        post={post}
+        onPress={() => actions.open(post)}
+        accessibilityActions={spokenActions}
+        onAccessibilityAction={({ nativeEvent }) =>
+          actions[nativeEvent.actionName as keyof typeof spoken](post)
+        }
+        corner={
+          <Tap
+            label={WORDS.menu}
+            onPress={() => actions.menu(post)}
+            className="-my-1 -me-1 size-11 items-center justify-center rounded-control"
+          >
+            <Icon name="ellipsis-horizontal" size={18} />
+          </Tap>
         }
       >
-        <PostFrame
-          {...look}
-          post={post}
-          onPress={() => actions.open(post)}
-          accessibilityActions={spokenActions}
-          onAccessibilityAction={({ nativeEvent }) =>
-            actions[nativeEvent.actionName as keyof typeof spoken](post)
-          }
-          corner={
-            <Tap
-              label={t('post.menu')}
-              onPress={() => actions.menu(post)}
-              className="-my-1 -me-1 size-11 items-center justify-center rounded-control"
-            >
-              <Icon name="ellipsis-horizontal" size={18} />
-            </Tap>
-          }
-        >
-          <ActionBar post={post} marks={marks} className="-mb-1.5 -me-1 -ms-2 -mt-0.5" />
-        </PostFrame>
-      </Swipe>
-    </View>
+        <ActionBar post={post} marks={marks} className="-mb-1.5 -me-1 -ms-2 -mt-0.5" />
+      </PostFrame>
+    </Swipe>
   );
 }

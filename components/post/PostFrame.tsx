@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Pressable, View, type PressableProps } from 'react-native';
 import { useNow } from '@/hooks/useNow';
 import { usePostActions } from '@/hooks/usePostActions';
 import { hasMedia, listedAt } from '@/lib/post/facts';
 import type { Post, TextRange } from '@/lib/post/types';
 import { formatAge } from '@/locales/format';
+import { i18n } from '@/locales/i18n';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
+import { Box, Press } from '../ui/primitives';
+import type { PressProps } from '../ui/primitives/types';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { SHADOWS } from '../ui/theme/tokens';
@@ -15,34 +16,34 @@ import type { Tone } from '../ui/tones';
 import { PostMedia } from './PostMedia';
 import { QuotedPost } from './QuotedPost';
 import { RichText } from './RichText';
+import { WORDS } from './words';
 
 /** A list shows the opening of a long post; its own screen shows all of it. */
 const LONGEST_SHOWN_WHOLE = 500;
 
 function Aside({ icon, tone = 'muted', text }: { icon: IconName; tone?: Tone; text: string }) {
   return (
-    <View className="flex-row items-center gap-1">
+    <Box className="flex-row items-center gap-1">
       <Icon name={icon} size={14} tone={tone} />
       <Text variant="label" tone={tone} numberOfLines={1} className="shrink">
         {text}
       </Text>
-    </View>
+    </Box>
   );
 }
 
 function Byline({ post }: { post: Post }) {
-  const { t } = useTranslation();
   const age = formatAge(listedAt(post), useNow());
   const { handle } = post.author;
   return (
     <Text variant="small" tone="muted" numberOfLines={1}>
-      {handle ? t('post.byline', { handle, age }) : age}
+      {handle ? i18n.t('post.byline', { handle, age }) : age}
     </Text>
   );
 }
 
 export interface PostFrameProps extends Pick<
-  PressableProps,
+  PressProps,
   'accessibilityActions' | 'onAccessibilityAction'
 > {
   post: Post;
@@ -70,50 +71,48 @@ export function PostFrame({
   children,
   ...pressable
 }: PostFrameProps) {
-  const { t } = useTranslation();
   const { profile } = usePostActions();
   const { author, repost, text } = post;
   const long = text.length > LONGEST_SHOWN_WHOLE && !highlights?.length;
   return (
-    <Pressable
+    <Press
       {...pressable}
       testID="listed-post"
       role="article"
       className={`flex-row items-start gap-3 rounded-card border bg-card p-3 ${selected ? 'border-accent' : 'border-line'}`}
       style={SHADOWS.card}
     >
-      <View className="items-center gap-3">
+      <Box className="items-center gap-3">
         <Tap
-          label={t('post.profile', { name: author.name })}
+          label={i18n.t('post.profile', { name: author.name })}
           onPress={() => profile(post)}
           className="rounded-avatar"
         >
           <Avatar uri={author.avatarUrl} />
         </Tap>
         {unread && (
-          <View
-            accessible
-            role="img"
-            aria-label={t('post.unread')}
-            className="size-2.5 rounded-full bg-accent"
-          />
+          <Box role="img" aria-label={WORDS.unread} className="size-2.5 rounded-full bg-accent" />
         )}
-      </View>
-      <View className="flex-1 gap-2">
-        <View className="flex-row">
-          <View className="flex-1 items-start">
+      </Box>
+      <Box className="flex-1 gap-2">
+        <Box className="flex-row">
+          <Box className="flex-1 items-start">
             <Text variant="name" numberOfLines={1}>
               {author.name}
             </Text>
             <Byline post={post} />
-          </View>
+          </Box>
           {corner}
-        </View>
+        </Box>
         {repost && (
-          <Aside icon="repeat" tone="good" text={t('post.reposted', { name: repost.by.name })} />
+          <Aside
+            icon="repeat"
+            tone="good"
+            text={i18n.t('post.reposted', { name: repost.by.name })}
+          />
         )}
         {!repost && !inThread && post.inReplyToId !== null && (
-          <Aside icon="return-down-forward" text={t('post.replying')} />
+          <Aside icon="return-down-forward" text={WORDS.replying} />
         )}
         {text !== '' && (
           <RichText
@@ -123,12 +122,12 @@ export function PostFrame({
             numberOfLines={long ? 10 : undefined}
           />
         )}
-        {long && <Aside icon="book-outline" tone="accent" text={t('post.readMore')} />}
+        {long && <Aside icon="book-outline" tone="accent" text={WORDS.readMore} />}
         {hasMedia(post) && <PostMedia post={post} />}
         {post.quotedId !== null && <QuotedPost post={post} />}
         {post.placeName !== null && <Aside icon="location" text={post.placeName} />}
         {children}
-      </View>
-    </Pressable>
+      </Box>
+    </Press>
   );
 }

@@ -1,14 +1,14 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { chunk } from '@/lib/chunk';
 import { pictureUrl } from '@/lib/post/pictures';
 import type { Media, Post } from '@/lib/post/types';
 import { viewMedia } from '@/store/overlays';
 import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
+import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { WORDS } from './words';
 
 /** The frame's shape is known before any picture loads, so loading never moves the list. */
 function aspectOf([first, second]: readonly Media[]): number {
@@ -17,7 +17,6 @@ function aspectOf([first, second]: readonly Media[]): number {
 }
 
 export function PostMedia({ post, size = 'small' }: { post: Post; size?: 'small' | 'full' }) {
-  const { t } = useTranslation();
   const [uncoveredId, setUncoveredId] = useState<string | null>(null);
   const { media } = post;
   if (media.length === 0) return null;
@@ -26,43 +25,43 @@ export function PostMedia({ post, size = 'small' }: { post: Post; size?: 'small'
   if (post.sensitive && uncoveredId !== post.id) {
     return (
       <Tap
-        label={t('post.showSensitive')}
+        label={WORDS.showSensitive}
         onPress={() => setUncoveredId(post.id)}
         className="w-full items-center justify-center gap-1.5 rounded-[20px] bg-control"
         style={frame}
       >
         <Icon name="eye-off" size={26} />
         <Text variant="label" tone="muted">
-          {t('post.sensitive')}
+          {WORDS.sensitive}
         </Text>
         <Text variant="overline" tone="accent">
-          {t('post.show')}
+          {WORDS.show}
         </Text>
       </Tap>
     );
   }
 
   return (
-    <View testID="post-media" className="w-full gap-1 overflow-hidden rounded-[20px]" style={frame}>
+    <Box testID="post-media" className="w-full gap-1 overflow-hidden rounded-[20px]" style={frame}>
       {chunk(media, 2).map((pair, line) => (
-        <View key={line} className="flex-1 flex-row gap-1">
+        <Box key={line} className="flex-1 flex-row gap-1">
           {pair.map((item, column) => (
             <Tap
               key={column}
-              label={item.alt || t(`post.media.${item.kind}`)}
+              label={item.alt || WORDS.media[item.kind]}
               onPress={() => viewMedia(media, line * 2 + column)}
               className="flex-1 items-center justify-center bg-control"
             >
               <Picture uri={pictureUrl(item.url, size)} className="absolute size-full" />
               {item.kind !== 'photo' && (
-                <View className="size-14 items-center justify-center rounded-full bg-black/60">
+                <Box className="size-14 items-center justify-center rounded-full bg-black/60">
                   <Icon name="play" size={26} tone="onPicture" />
-                </View>
+                </Box>
               )}
             </Tap>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,17 +1,17 @@
-import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { usePostActions } from '@/hooks/usePostActions';
 import { pictureUrl } from '@/lib/post/pictures';
 import type { Post } from '@/lib/post/types';
+import { i18n } from '@/locales/i18n';
 import { Avatar } from '../ui/Avatar';
 import { Picture } from '../ui/Picture';
+import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { RichText } from './RichText';
+import { WORDS } from './words';
 
 /** The post that `post` quotes, if it quotes one. */
 export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
-  const { t } = useTranslation();
   const { open } = usePostActions();
   if (!quotedId) return null;
   const picture = quoted?.sensitive ? undefined : quoted?.media[0];
@@ -23,16 +23,16 @@ export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
     >
       {quoted ? (
         <>
-          <View className="flex-row items-center gap-1.5">
+          <Box className="flex-row items-center gap-1.5">
             <Avatar uri={quoted.author.avatarUrl} size="tiny" />
             <Text variant="label" numberOfLines={1} className="shrink">
               {quoted.author.name}
             </Text>
             <Text variant="small" tone="muted" numberOfLines={1} className="shrink-[4]">
-              {t('post.handle', { handle: quoted.author.handle })}
+              {i18n.t('post.handle', { handle: quoted.author.handle })}
             </Text>
-          </View>
-          <View className="flex-row gap-2.5">
+          </Box>
+          <Box className="flex-row gap-2.5">
             <RichText text={quoted.text} variant="small" numberOfLines={5} className="flex-1" />
             {picture && (
               <Picture
@@ -40,11 +40,11 @@ export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
                 className="size-16 rounded-xl bg-control"
               />
             )}
-          </View>
+          </Box>
         </>
       ) : (
         <Text variant="label" tone="muted">
-          {t('post.quoteMissing')}
+          {WORDS.quoteMissing}
         </Text>
       )}
     </Tap>

@@ -1,8 +1,8 @@
 import type { ComponentProps } from 'react';
-import { Text as Span } from 'react-native';
 import { usePostActions } from '@/hooks/usePostActions';
 import { directionOf, spansOf } from '@/lib/post/spans';
 import type { Entity, TextRange } from '@/lib/post/types';
+import { Words } from '../ui/primitives';
 import { Text } from '../ui/Text';
 
 interface Props extends Omit<ComponentProps<typeof Text>, 'children'> {
@@ -19,7 +19,7 @@ export function RichText({ text, entities = [], highlights = [], ...rest }: Prop
     <Text {...rest} direction={directionOf(text)}>
       {spansOf(text, entities, highlights).map(({ start, end, entity, highlighted }, index) =>
         entity || highlighted ? (
-          <Span
+          <Words
             key={index}
             role={entity && 'link'}
             testID={highlighted ? 'highlight' : undefined}
@@ -27,7 +27,7 @@ export function RichText({ text, entities = [], highlights = [], ...rest }: Prop
             className={`${highlighted ? 'rounded bg-warn-soft text-warn' : linked} ${entity?.kind === 'link' ? 'font-bold' : 'font-black'}`}
           >
             {text.slice(start, end)}
-          </Span>
+          </Words>
         ) : (
           text.slice(start, end)
         ),

@@ -118,6 +118,7 @@ export function FeedList({
         keyExtractor={keyOf}
         getItemType={rowKind}
         renderItem={renderRow}
+        showImmediately
         maintainVisibleContentPosition
         initialScrollIndex={opening && { index: opening.index, viewOffset: opening.offset }}
         onFirstVisibleItemChanged={loadAhead}

@@ -36,8 +36,8 @@ export function FeedPane({ feed, refresh, onChangeFilters }: Props) {
 
   // Rows follow this one by one, so that a read mark never re-renders the list.
   const unreadNow = useUnread(feed);
-  const [unread] = useState(() => createObservable<ReadonlySet<string>>(new Set()));
-  const [unreadKnown, setUnreadKnown] = useState(false);
+  const [unread] = useState(() => createObservable<ReadonlySet<string>>(unreadNow ?? new Set()));
+  const [unreadKnown, setUnreadKnown] = useState(unreadNow !== undefined);
   useLayoutEffect(() => unread.subscribe(() => setUnreadKnown(true)), [unread]);
   useLayoutEffect(() => unreadNow && unread.set(unreadNow), [unread, unreadNow]);
 

@@ -1,17 +1,17 @@
-import { Pressable, type PressableProps } from 'react-native';
 import { haptics } from '@/platform/haptics';
+import { Press } from './primitives';
+import type { PressProps } from './primitives/types';
 
-export interface TapProps extends Omit<PressableProps, 'onPress'> {
+export interface TapProps extends PressProps {
   /** The accessible name. Null when the text inside already says it. */
   label: string | null;
-  onPress: () => void;
   haptic?: keyof typeof haptics;
 }
 
 /** The base of everything that can be pressed. */
 export function Tap({ label, onPress, haptic = 'light', className = '', ...rest }: TapProps) {
   return (
-    <Pressable
+    <Press
       role="button"
       aria-label={label ?? undefined}
       {...rest}

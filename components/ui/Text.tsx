@@ -1,5 +1,5 @@
-import { Text as NativeText, type TextProps } from 'react-native';
-import { textFlow } from '@/platform/window';
+import { Words } from './primitives';
+import type { WordsProps } from './primitives/types';
 import { TONES, type Tone } from './tones';
 
 const VARIANTS = {
@@ -18,25 +18,11 @@ const VARIANTS = {
   overline: 'text-micro font-black uppercase tracking-[1.2px]',
 };
 
-interface Props extends TextProps {
+interface Props extends WordsProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
-  /** For a text that runs its own way, whatever the layout's. */
-  direction?: 'ltr' | 'rtl';
 }
 
-export function Text({
-  variant = 'body',
-  tone = 'ink',
-  direction,
-  className = '',
-  ...rest
-}: Props) {
-  return (
-    <NativeText
-      style={direction && textFlow(direction)}
-      {...rest}
-      className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`}
-    />
-  );
+export function Text({ variant = 'body', tone = 'ink', className = '', ...rest }: Props) {
+  return <Words {...rest} className={`${VARIANTS[variant]} ${TONES[tone]} ${className}`} />;
 }

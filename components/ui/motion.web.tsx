@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import type { AppearProps, GlideProps } from './motion';
-import './web.css';
 
 // A browser animates off the main thread by itself, which keeps Reanimated out of its bundle.
 

@@ -1,3 +1,41 @@
+:where(.box) {
+  position: relative;
+  display: flex;
+  flex-direction: column;
+  flex-shrink: 0;
+  align-items: stretch;
+  min-width: 0;
+  min-height: 0;
+}
+
+:where(.words:not(.words *)) {
+  position: relative;
+  font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  text-align: start;
+  white-space: pre-wrap;
+  overflow-wrap: break-word;
+}
+
+:where(.box, .words)[tabindex] {
+  cursor: pointer;
+}
+
+.one-line,
+.clamped {
+  max-width: 100%;
+  overflow: hidden;
+  text-overflow: ellipsis;
+}
+
+.one-line {
+  white-space: nowrap;
+}
+
+.clamped {
+  display: -webkit-box;
+  -webkit-box-orient: vertical;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent-ink);
   outline-offset: -2px;

@@ -71,11 +71,15 @@ export function nearestRow(rows: readonly Row[], id: string): Row | undefined {
   return newestOf(ids.filter((other) => compareIds(other, id) < 0)) ?? oldestOf(ids);
 }
 
-/** Where a list opens: at the oldest of `unread` that it shows, or else at the reader's place. */
+/**
+ * Where a list opens: at the oldest of `unread` that it shows, or else at the reader's place.
+ * Undefined means the top.
+ */
 export function openingOf(rows: readonly Row[], place: Place | null, unread: ReadonlySet<string>) {
   const oldestUnread =
     unread.size > 0 ? oldestOf(rows.filter((row) => unread.has(row))) : undefined;
   const row = oldestUnread ?? (place && nearestRow(rows, place.id));
   if (!row) return undefined;
-  return { index: rows.indexOf(row), offset: row === place?.id ? place.offset : 0 };
+  const opening = { index: rows.indexOf(row), offset: row === place?.id ? place.offset : 0 };
+  return opening.index === 0 && opening.offset >= 0 ? undefined : opening;
 }

@@ -35,7 +35,7 @@ export function Swipe({ id, hints, onSwipe, children }: SwipeProps) {
     });
 
   return (
-    <View>
+    <View className="pb-2">
       {drag && <SwipeHint drag={drag} hints={hints} />}
       <GestureDetector gesture={pan}>
         <Animated.View style={follow}>{children}</Animated.View>

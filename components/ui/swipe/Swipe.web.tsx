@@ -21,7 +21,6 @@ export function Swipe({ hints, onSwipe, children }: SwipeProps) {
     if (!dragged.current) {
       if (Math.abs(distance) < Math.max(SLOP, Math.abs(clientY - origin.current.y))) return;
       dragged.current = true;
-      // Capture also sends the closing click here, so it presses nothing inside the row.
       row.setPointerCapture(pointerId);
     }
     row.style.cssText = `transition: none; translate: ${distance}px`;
@@ -38,7 +37,7 @@ export function Swipe({ hints, onSwipe, children }: SwipeProps) {
   }
 
   return (
-    <div className="relative">
+    <div className="relative pb-2">
       {drag && <SwipeHint drag={drag} hints={hints} />}
       <div
         className="swipe"
@@ -46,6 +45,7 @@ export function Swipe({ hints, onSwipe, children }: SwipeProps) {
         onPointerMove={move}
         onPointerUp={end}
         onPointerCancel={end}
+        onClickCapture={(event) => dragged.current && event.detail > 0 && event.stopPropagation()}
       >
         {children}
       </div>

@@ -37,7 +37,7 @@ export function SwipeHint({ drag, hints }: { drag: Drag; hints: SwipeProps['hint
   return (
     <View
       aria-hidden
-      className={`absolute inset-0 justify-center rounded-card px-3 ${atStart ? 'items-start' : 'items-end'} ${drag.armed ? 'bg-accent-solid' : 'bg-accent-soft'}`}
+      className={`absolute inset-x-0 bottom-2 top-0 justify-center rounded-card px-3 ${atStart ? 'items-start' : 'items-end'} ${drag.armed ? 'bg-accent-solid' : 'bg-accent-soft'}`}
     >
       <View className="items-center gap-1">
         <Icon name={icon} size={26} tone={tone} />

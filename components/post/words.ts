@@ -1,0 +1,4 @@
+import { i18n } from '@/locales/i18n';
+
+/** A card's fixed words, looked up once rather than a dozen times for every post scrolled. */
+export const WORDS = i18n.t('post', { returnObjects: true });
