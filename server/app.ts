@@ -1,6 +1,5 @@
 import type { AddressInfo } from 'node:net';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
@@ -10,7 +9,7 @@ import { authRoutes } from './auth/routes';
 import type { Backend } from './backend';
 import { createVault } from './crypto';
 import { answerError } from './errors';
-import { securityHeaders } from './headers';
+import { API_HEADERS } from './headers';
 import { loggerOptions, type LogStream } from './logging';
 import { passThroughRoutes } from './network/passThrough';
 import { readLaterRoutes } from './readLater/routes';
@@ -49,14 +48,13 @@ export async function buildApp(
   };
 
   app.setErrorHandler(answerError);
-  app.register(helmet, securityHeaders(settings));
   app.register(rateLimit, { global: false, timeWindow: '1 minute' });
   app.register(compress, { encodings: ['gzip'] });
   app.register(webAppRoutes, backend);
 
   app.register(async (api) => {
     api.addHook('onRequest', (_, reply, done) => {
-      reply.header('cache-control', 'no-store');
+      reply.headers(API_HEADERS);
       done();
     });
     api.get(ROUTES.health, { logLevel: 'error' }, async () => {

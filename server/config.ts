@@ -9,7 +9,6 @@ const SCOPES = [
   'tweet.write',
   'media.write',
   'like.write',
-  'follows.write',
   'bookmark.read',
   'dm.read',
   'dm.write',

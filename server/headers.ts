@@ -1,7 +1,15 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 import type { Settings } from './settings';
 
-export function securityHeaders({ network, publicUrl }: Settings): FastifyHelmetOptions {
+/** A reply from the API, a user's image included, is never stored and never runs as a page. */
+export const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'x-content-type-options': 'nosniff',
+};
+
+export function pageHeaders({ network, publicUrl }: Settings): FastifyHelmetOptions {
   // X keeps videos and default avatars on siblings of its picture host.
   const media = network.mediaUrl.replace('//pbs.twimg.com', '//*.twimg.com');
   const pictures = ["'self'", 'blob:', 'data:', media];

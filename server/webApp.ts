@@ -1,13 +1,17 @@
+import helmet from '@fastify/helmet';
 import files from '@fastify/static';
 import type { FastifyPluginAsync } from 'fastify';
 import type { Backend } from './backend';
 import { Refusal } from './errors';
+import { pageHeaders } from './headers';
 
 const HASHED = /[.-][0-9a-f]{32}[.@]/;
 const NOT_A_SCREEN = /^\/(api|auth|sync|media|assets|_expo)\/|^\/[^/?]*\./;
 
 /** Serves the built web app: its files, and its page at the link of every screen. */
-export const webAppRoutes: FastifyPluginAsync<Backend> = async (app, { settings: { webRoot } }) => {
+export const webAppRoutes: FastifyPluginAsync<Backend> = async (app, { settings }) => {
+  const { webRoot } = settings;
+  await app.register(helmet, pageHeaders(settings));
   if (webRoot) {
     await app.register(files, {
       root: webRoot,

@@ -1,4 +1,3 @@
-import { clearInterval, setInterval } from 'node:timers';
 import { URL } from 'node:url';
 import cookie from '@fastify/cookie';
 import type { FastifyPluginAsync } from 'fastify';

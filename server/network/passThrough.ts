@@ -5,6 +5,7 @@ import type { Backend } from '../backend';
 import { Refusal } from '../errors';
 import { callNetwork } from './call';
 
+/** Exactly the calls that the app makes. */
 const LISTED = {
   GET: [
     '/2/users/:id',
@@ -17,28 +18,18 @@ const LISTED = {
     '/2/tweets/:id',
     '/2/tweets/:id/quote_tweets',
     '/2/tweets/search/recent',
-    '/2/tweets/search/all',
     '/2/dm_events',
-    '/2/dm_conversations/:id/dm_events',
-    '/2/dm_conversations/with/:id/dm_events',
   ],
   POST: [
     '/2/tweets',
     '/2/users/:id/likes',
     '/2/users/:id/retweets',
-    '/2/users/:id/following',
     '/2/media/upload',
     '/2/media/metadata',
-    '/2/dm_conversations',
     '/2/dm_conversations/:id/messages',
     '/2/dm_conversations/with/:id/messages',
   ],
-  DELETE: [
-    '/2/tweets/:id',
-    '/2/users/:id/likes/:target',
-    '/2/users/:id/retweets/:target',
-    '/2/users/:id/following/:target',
-  ],
+  DELETE: ['/2/tweets/:id', '/2/users/:id/likes/:target', '/2/users/:id/retweets/:target'],
 };
 
 /** The network's largest photo is 5 MB. */

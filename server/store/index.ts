@@ -1,8 +1,8 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { Kysely, Migrator, PostgresDialect, SqliteDialect } from 'kysely';
-import Sqlite from 'libsql';
+import { Kysely, Migrator, PostgresDialect } from 'kysely';
 import { Pool, TypeOverrides, types } from 'pg';
 import { migrations } from './migrations';
+import { sqlite } from './sqlite';
 import type { Tables } from './tables';
 
 /**
@@ -10,16 +10,6 @@ import type { Tables } from './tables';
  * `bigint`. SQLite has a single connection: inside a transaction, query only through it.
  */
 export type Store = Kysely<Tables>;
-
-function sqlite(path: string) {
-  const database = new Sqlite(path);
-  database.exec(`
-    PRAGMA busy_timeout = 5000;
-    PRAGMA journal_mode = WAL;
-    PRAGMA synchronous = FULL;
-    PRAGMA foreign_keys = ON`);
-  return new SqliteDialect({ database });
-}
 
 function postgres(connectionString: string, log: FastifyBaseLogger) {
   // Our big integers are times, sizes and sequence numbers, all within a double's exact range.

@@ -1,0 +1,2 @@
+/** The service worker fills this cache. */
+export const forgetSeenPictures = () => caches.delete('pictures');
