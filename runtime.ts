@@ -3,6 +3,7 @@ import { online } from '@/platform/connectivity';
 import { foreground } from '@/platform/foreground';
 import { openImageStore } from '@/platform/imageStore';
 import { secrets } from '@/platform/secrets';
+import { forgetSeenPictures } from '@/platform/seenPictures';
 import { client, serverUrl } from '@/platform/server';
 import { signInPage } from '@/platform/signIn';
 import { deleteDatabase, openConnection } from '@/platform/sqlite';
@@ -27,6 +28,7 @@ const accounts: Accounts = createAccounts({
   openConnection,
   deleteDatabase,
   openImageStore,
+  clearLeftovers: forgetSeenPictures,
 });
 
 /** The preferences are read and the account is restored. It never rejects: see `accounts.state`. */

@@ -1,3 +1,4 @@
 import { Image } from 'expo-image';
 
-export const forgetSeenPictures = () => Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);
+export const forgetSeenPictures = () =>
+  Promise.all([Image.clearDiskCache(), Image.clearMemoryCache()]);

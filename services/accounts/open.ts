@@ -1,5 +1,6 @@
 import { openDatabase, type Transaction } from '@/db/database';
 import { clearMessages } from '@/db/messages/write';
+import { clearProfiles } from '@/db/profiles/write';
 import { clearTimelines } from '@/db/timeline/write';
 import type { AccountContext } from '../context';
 import { forgetReadLater } from '../readLater/handles';
@@ -21,6 +22,7 @@ async function openNamed(device: Device, name: string) {
 async function clearCaches(tx: Transaction) {
   await clearTimelines(tx);
   await clearMessages(tx);
+  await clearProfiles(tx);
 }
 
 /** Each account has a database and an image folder of its own, so no other account can see them. */
@@ -65,8 +67,11 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
       // A full disk must not keep anyone signed in.
       if (remove === 'caches') await db.write(clearCaches).catch(() => {});
       await db.close();
-      if (remove !== 'nothing') await forgetReadLater(context, device.secrets);
-      if (remove !== 'everything') return;
+      if (remove === 'nothing') return;
+
+      await Promise.allSettled([forgetReadLater(context, device.secrets), device.clearLeftovers()]);
+      if (remove === 'caches') return;
+
       await device.deleteDatabase(databaseName);
       await images.removeAll();
     },

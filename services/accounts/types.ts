@@ -47,4 +47,6 @@ export interface Device extends Pick<
   openConnection(name: string): Promise<Connection>;
   deleteDatabase(name: string): Promise<void>;
   openImageStore(accountId: string): ImageStore;
+  /** Removes what an account leaves outside its own files, such as cached pictures. */
+  clearLeftovers(): Promise<unknown>;
 }

@@ -5,7 +5,7 @@ const sessionsOn = (backend) => backend.store.selectFrom('sessions').selectAll()
 const EMPTY_DIARY = 'Swipe right on any post to keep it here.';
 
 async function signInAndKeepPost(page, network) {
-  network.addPost({ author: 'ada', text: 'The kiln is warm' });
+  network.addPost({ author: 'ada', text: 'The kiln is warm', photos: 1 });
   await signIn(page);
   await swipe(card(page, 'The kiln is warm'), 'right');
   await page.getByRole('tab', { name: 'Diary' }).click();
@@ -114,8 +114,13 @@ test('Case (Session): Delete local data names the unsynced count first', async (
 }) => {
   await page.context().route('**/sync/**', (route) => route.abort());
   await signInAndKeepPost(page, network);
+  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
   await expect(await ask(page, 'Delete local data')).toContainText('1 change has not synced');
+  await page.goto('/timeline');
+  const hasSeenPictures = () => page.evaluate(() => caches.has('pictures'));
+  await expect.poll(hasSeenPictures).toBe(true);
   await leave(page, 'Delete local data');
+  expect(await hasSeenPictures()).toBe(false);
 
   const filesHoldingIt = await page.evaluate(async () => {
     async function search(handle) {

@@ -6,7 +6,7 @@ import { DEFAULT_PREFERENCES } from '@/lib/preferences';
 import { APP_RETURN } from '@/protocol/routes';
 import { createAccounts } from '@/services/accounts/accounts';
 import { memoryImages } from './account';
-import { linkTo, startBackend } from './backend';
+import { linkTo } from './backend';
 import { connect } from './connection';
 import { startServers } from './servers';
 
@@ -65,6 +65,7 @@ export function createDevice(network, backend, client = 'phone') {
     async deleteDatabase(name) {
       for (const end of ['', '-wal', '-shm']) rmSync(join(folder, name + end), { force: true });
     },
+    clearLeftovers: async () => {},
     openImageStore: (id) => (images[id] ??= memoryImages()),
 
     accounts: undefined,
