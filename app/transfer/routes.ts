@@ -4,4 +4,6 @@ export type TransferParams = {
   Transfer: { collection?: string } | undefined;
 };
 
-export const transferRoutes: Routes<TransferParams> = {};
+export const transferRoutes: Routes<TransferParams> = {
+  Transfer: { path: 'settings/transfer', load: () => import('./TransferScreen') },
+};
