@@ -8,12 +8,14 @@ import { purge } from './purge';
 import { push } from './push';
 
 const PURGE_EVERY_MS = 3_600_000;
+/** At the default level, compressing a page takes longer than reading it. */
+const FAST_GZIP = { zlibOptions: { level: 2 } };
 
 export const syncRoutes: FastifyPluginAsync<Backend> = async (app, shared) => {
   const backend = { ...shared, startedAt: shared.now() };
   await makeImageFolder(backend.settings.dataDir);
 
-  app.get('/sync/pull', async ({ session, query }, reply) => {
+  app.get('/sync/pull', { compress: FAST_GZIP }, async ({ session, query }, reply) => {
     const page = await pull(backend.store, session.accountId, pullQuerySchema.parse(query));
     return reply.type('application/json').send(page);
   });
