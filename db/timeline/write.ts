@@ -9,6 +9,7 @@ import { insertMany, isAmong } from '../bulk';
 import type { Transaction } from '../database';
 import { clearListings } from '../discussion/listings';
 import { cachePosts, releasePosts } from '../posts';
+import { clearProfiles } from '../profiles/write';
 import { postHolds, posts } from '../schema/posts';
 import { timelineEntries as timeline, timelineGaps } from '../schema/timeline';
 import { feedCursor, NEVER_FETCHED, type IdRange } from './cursor';
@@ -137,6 +138,7 @@ export async function forgetPost(tx: Transaction, postId: string) {
 export async function clearTimelines(tx: Transaction) {
   for (const table of [timeline, timelineGaps, postHolds, posts]) await tx.delete(table);
   await clearListings(tx);
+  await clearProfiles(tx);
   for (const feed of FEEDS) {
     await feedCursor(feed).write(tx, NEVER_FETCHED);
     await readingPlace(feed).write(tx, null);
