@@ -15,7 +15,7 @@ interface Props extends PropsWithChildren {
 }
 
 /** Laid out by its own width, which on a tablet changes as a detail opens beside it. */
-export default function ChartGrid({ children, ...shown }: Props) {
+export function ChartGrid({ children, ...shown }: Props) {
   const [width, setWidth] = useState(0);
   const { sample } = shown;
   const wide = width >= TWO_COLUMNS_FROM;

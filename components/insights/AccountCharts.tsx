@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
@@ -9,13 +9,10 @@ import { LoadFailure } from '../profile/LoadFailure';
 import { Withheld } from '../profile/Withheld';
 import { Banner } from '../ui/Banner';
 import { Card } from '../ui/Card';
-import { deferred } from '../ui/deferred';
 import { ErrorState } from '../ui/Loaded';
 import { SwitchRow } from '../ui/Row';
+import { ChartGrid } from './ChartGrid';
 import { ChartsLoading } from './ChartsLoading';
-
-// On the web, code that two screens share is downloaded at launch. SVG and d3 must not be.
-const ChartGrid = deferred(() => import('./ChartGrid'));
 
 /** A sample that is still arriving is not drawn: its findings would change under the reader. */
 const settledSample = ({ saved, loading }: ProfileState) =>
@@ -41,14 +38,12 @@ function useComparison() {
 }
 
 /** An account's charts in every state, for the Insights tab and for its profile alike. */
-export function Insights({ handle, state }: { handle: string; state: ProfileState }) {
+export default function AccountCharts({ handle, state }: { handle: string; state: ProfileState }) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { mySample, control } = useComparison();
   const { saved, error } = state;
   const sample = settledSample(state);
-
-  useEffect(() => void ChartGrid.preload(), []);
 
   if (saved?.refusal) return <Withheld refusal={saved.refusal} />;
   if (!saved || !sample)
