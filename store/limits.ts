@@ -1,11 +1,12 @@
 import { storedLimits } from '@/db/usage/limits';
 import type { Limits } from '@/lib/usage/limits';
-import { api, fromDatabase } from './api';
+import { currentLimits } from '@/services/network/ledger';
+import { api, fromService } from './api';
 
 export const { useLimitsQuery } = api.injectEndpoints({
   endpoints: (build) => ({
     limits: build.query<Limits, void>({
-      queryFn: fromDatabase(storedLimits.read),
+      queryFn: fromService(currentLimits),
       providesTags: [storedLimits.tag],
     }),
   }),

@@ -1,6 +1,9 @@
+import { chargesSince } from '@/db/usage/charges';
 import { storedLimits } from '@/db/usage/limits';
 import { describeFailure } from '@/locales/failures';
+import { fillDisk } from '@/test/support/connection';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
+import { currentLimits } from './ledger';
 import { createPost } from './publish';
 import { searchRecent } from './search';
 import { fetchHome } from './timelines';
@@ -71,4 +74,24 @@ test('a post that went out is a success even when its cost cannot be written', a
   await x.account.connection.exec('PRAGMA query_only = ON');
   const { id } = await createPost(x.account, { text: 'Hi' });
   expect(x.network.postsBy()).toMatchObject([{ id }]);
+});
+
+test('on a full disk a pause still holds and shows, and costs are saved once there is room', async () => {
+  const until = x.time + 10 * MINUTE;
+  const heard = jest.fn();
+  x.account.db.subscribe(heard);
+  const makeRoom = fillDisk(x.account.connection);
+  await createPost(x.account, { text: 'Hi' });
+  x.network.fail('home', { status: 429, resetAt: until, times: 1 });
+  for (let call = 0; call < 2; call++)
+    expect(await failureFrom(fetchHome(x.account))).toEqual({ kind: 'rateLimited', until });
+  expect(x.network.calls('home')).toHaveLength(1);
+  expect(heard).toHaveBeenLastCalledWith([storedLimits.tag]);
+  expect(await currentLimits(x.account)).toMatchObject({ pausedUntil: until });
+
+  makeRoom();
+  x.time = until;
+  await Promise.all([fetchHome(x.account), fetchHome(x.account)]);
+  const charges = await x.account.db.read((reader) => chargesSince(reader, 0));
+  expect(charges.filter(({ item }) => item === 'post')).toMatchObject([{ count: 1 }]);
 });

@@ -7,7 +7,7 @@ const WINDOW_MS = 15 * MINUTE_MS;
 const LONGEST_WAIT_MS = 24 * 60 * MINUTE_MS;
 const ALLOWANCES = ['x-rate-limit', 'x-user-limit-24hour', 'x-app-limit-24hour'];
 
-interface Outcome {
+export interface Outcome {
   endpoint: string;
   response: Pick<Response, 'status' | 'headers'>;
   failure: Failure | null;

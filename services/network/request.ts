@@ -1,5 +1,4 @@
-import { addBill, type Bill } from '@/db/usage/charges';
-import { storedLimits } from '@/db/usage/limits';
+import type { Bill } from '@/db/usage/charges';
 import { FailureError, type Failure } from '@/lib/failure';
 import { isBlockage } from '@/lib/failure/network';
 import { wireReply, type WireReply } from '@/lib/post/wire';
@@ -7,7 +6,8 @@ import { holdOn } from '@/lib/usage/limits';
 import { billingDay, type PricedItem } from '@/lib/usage/prices';
 import type { AccountContext } from '../context';
 import type { Call } from '../session/types';
-import { endOfPause, limitsAfter } from './limits';
+import { currentLimits, recordCall } from './ledger';
+import { endOfPause } from './limits';
 import { readAbsence, readRefusal } from './problems';
 
 export interface CallOptions {
@@ -37,7 +37,7 @@ export async function request(
   { automatic = false, signal }: CallOptions = {},
 ): Promise<WireReply> {
   const { endpoint, subject, action } = call;
-  const hold = holdOn(await context.db.read(storedLimits.read), endpoint, context.now());
+  const hold = holdOn(await currentLimits(context), endpoint, context.now());
   if (hold) throw new FailureError(hold);
 
   const response = await send(context, call, signal);
@@ -45,18 +45,9 @@ export async function request(
   const reply = response.ok ? wireReply.safeParse(body).data : undefined;
   const failure = response.ok ? null : readRefusal(response.status, body, subject);
   const outcome = { endpoint, response, failure, now: context.now() };
-
-  await context.db
-    .write(async (tx) => {
-      const before = await storedLimits.read(tx);
-      const after = limitsAfter(before, outcome);
-      if (JSON.stringify(after) !== JSON.stringify(before)) await storedLimits.write(tx, after);
-      if (!reply) return;
-      const objects = billedObjects(reply, call.reads);
-      await addBill(tx, { day: billingDay(outcome.now), automatic, objects, action });
-    })
-    // A post that went out must not be reported as failed because the disk had no room for its cost.
-    .catch(() => undefined);
+  const day = billingDay(outcome.now);
+  const bill = reply && { day, automatic, action, objects: billedObjects(reply, call.reads) };
+  await recordCall(context, { ...outcome, bill });
 
   if (failure && response.status === 429 && !isBlockage(failure))
     fail({ kind: 'rateLimited', until: endOfPause(outcome) });

@@ -18,3 +18,13 @@ export function connect(path = ':memory:') {
     statements: () => [...prepared.keys()],
   };
 }
+
+/** Makes every write fail as on a full disk, until the returned function is called. */
+export function fillDisk(connection) {
+  const { query } = connection;
+  connection.query = async (sql, params) => {
+    if (/^\s*(insert|update|delete)/i.test(sql)) throw new Error('database or disk is full');
+    return query(sql, params);
+  };
+  return () => void (connection.query = query);
+}
