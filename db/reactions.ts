@@ -1,7 +1,13 @@
 import { eq, isNotNull } from 'drizzle-orm';
-import { NO_REACTIONS, type Reactions } from '@/lib/reactions';
+import { NO_REACTIONS, type ReactionKind, type Reactions } from '@/lib/reactions';
 import type { Reader, Transaction } from './database';
 import { reactions } from './schema/reactions';
+import { storedValue } from './values';
+
+/** Reactions that show before the network has answered, each with the state that it would go back to. */
+export const unconfirmedReactions = storedValue<
+  Record<string, { postId: string; kind: ReactionKind; before: Reactions }>
+>('reactions.unconfirmed', {});
 
 async function reactionsTo(reader: Reader, postId: string): Promise<Reactions> {
   const [row] = await reader.select().from(reactions).where(eq(reactions.postId, postId));

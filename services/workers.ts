@@ -1,7 +1,9 @@
+import { quietly } from '@/lib/quietly';
 import type { AccountContext } from './context';
 import { startDiaryUpkeep } from './diary/worker';
 import { startMessagePolling } from './messages/worker';
 import { startOutbox } from './outbox/worker';
+import { recoverReactions } from './reactions/toggle';
 import { startRefreshing } from './refresh/worker';
 import { startSyncing } from './sync/worker';
 
@@ -9,6 +11,7 @@ import { startSyncing } from './sync/worker';
 export function startWorkers(context: AccountContext): void {
   startRefreshing(context);
   startOutbox(context);
+  quietly(recoverReactions(context));
   startMessagePolling(context);
   startDiaryUpkeep(context);
   startSyncing(context);

@@ -1,11 +1,11 @@
 import { lastAutomaticRun } from '@/db/collections/lastRun';
-import { refreshAll } from '@/services/refresh/refresh';
+import { refreshOnRequest } from '@/services/refresh/worker';
 import { mayRunAutomatically } from '@/services/usage/budget';
 import { api, fromDatabase, fromService } from './api';
 
 export const { useRefreshMutation, useLastRunQuery, useWithinBudgetQuery } = api.injectEndpoints({
   endpoints: (build) => ({
-    refresh: build.mutation({ queryFn: fromService((context) => refreshAll(context)) }),
+    refresh: build.mutation({ queryFn: fromService(refreshOnRequest) }),
     lastRun: build.query({
       queryFn: fromDatabase(lastAutomaticRun.read),
       providesTags: [lastAutomaticRun.tag],

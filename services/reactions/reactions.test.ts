@@ -1,11 +1,12 @@
 import { findPost } from '@/db/posts';
+import { changeReactions } from '@/db/reactions';
 import { reactions } from '@/db/schema/reactions';
 import { shownCounts } from '@/lib/reactions';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { fetchPost } from '../network/posts';
 import { refreshFeed } from '../timeline/refresh';
 import { deleteOwnPost } from './deleteOwnPost';
-import { toggleReaction } from './toggle';
+import { recoverReactions, toggleReaction } from './toggle';
 
 const x = accountOnNetwork();
 let post;
@@ -69,6 +70,17 @@ test('a refused undo leaves the repost standing', async () => {
   expect(await marks()).toMatchObject({ repostedAt: expect.any(Number), undone: [] });
 });
 
+test('a like that a crash cut short is taken back at launch, and a finished repost stays', async () => {
+  await toggle('repost');
+  await new Promise((called) => {
+    x.account.session.callNetwork = () => new Promise(() => called());
+    void toggle('like');
+  });
+  expect(await counts()).toEqual({ likes: 8, reposts: 3 });
+  await recoverReactions(await x.open(undefined, { connection: x.account.connection }));
+  expect(await counts()).toEqual({ likes: 7, reposts: 3 });
+});
+
 test('offline, nothing changes', async () => {
   x.account.online.set(false);
   expect(await failureFrom(toggle('like'))).toEqual({ kind: 'offline' });
@@ -87,4 +99,12 @@ test('a deleted post is hidden at once, returns on a refusal, and leaves the cac
 
   await deleteOwnPost(x.account, post);
   expect([await cached(), x.network.postsBy()]).toEqual([null, []]);
+});
+
+test('a post whose deletion was cut short shows again after a launch', async () => {
+  await x.account.db.write((tx) =>
+    changeReactions(tx, '7', (now) => ({ ...now, deletedAt: x.time })),
+  );
+  await recoverReactions(x.account);
+  expect(await marks()).toMatchObject({ deletedAt: null });
 });

@@ -1,8 +1,10 @@
 import { lastAutomaticRun } from '@/db/collections/lastRun';
 import { collect, textsIn } from '@/test/support/collections';
-import { accountOnNetwork } from '@/test/support/onNetwork';
+import { fillDisk } from '@/test/support/connection';
+import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { refreshFeed } from '../timeline/refresh';
 import { refreshAll } from './refresh';
+import { refreshOnRequest } from './worker';
 
 const x = accountOnNetwork();
 let reader;
@@ -47,4 +49,30 @@ test('the daily budget stops automatic runs, and never one that the user asks fo
 
   await refreshAll(reader);
   expect(await textsIn(reader, id)).toHaveLength(4);
+});
+
+test.each([
+  ['works', null],
+  ['fails', { kind: 'networkFault' }],
+])('a pull ends when the timeline %s, while a search is still under way', async (_, failure) => {
+  await collect(reader, ['kiln'], { searchNetwork: true });
+  if (failure) x.network.fail('home', { status: 503 });
+  const { callNetwork } = reader.session;
+  const searched = new Promise((resolve) => {
+    reader.session.callNetwork = (path, call) =>
+      path.includes('/search/') ? new Promise(() => resolve(path)) : callNetwork(path, call);
+  });
+  expect(await failureFrom(refreshOnRequest(reader))).toEqual(failure);
+  expect(await searched).toMatch('kiln');
+});
+
+test('on a full disk automatic runs stop paying for posts, until there is room', async () => {
+  x.network.addPost({ author: 'ada', text: 'kiln' });
+  const makeRoom = fillDisk(reader.connection);
+  for (let run = 0; run < 3; run++)
+    await expect(refreshAll(reader, { automatic: true })).rejects.toThrow();
+  expect(x.network.calls('home')).toHaveLength(1);
+
+  makeRoom();
+  expect(await refreshAll(reader, { automatic: true })).toMatchObject({ newPosts: 1 });
 });

@@ -1,12 +1,17 @@
 import { lastAutomaticRun, type RunResult } from '@/db/collections/lastRun';
 import { forgetUnannounced } from '@/db/collections/runs';
-import { FailureError, failureOf } from '@/lib/failure';
+import { FailureError, failureOf, type Failure } from '@/lib/failure';
 import { matchTimeline } from '../collections/matchTimeline';
 import type { RunOptions } from '../collections/options';
 import { searchNetwork } from '../collections/searchNetwork';
 import { perAccount, type AccountContext } from '../context';
 import { refreshFeed } from '../timeline/refresh';
 import { checkMayCall } from './permit';
+
+export interface RefreshOptions extends RunOptions {
+  /** Called once the timeline is stored and matched, before the collections search the network. */
+  onTimeline?: (failure: Failure | null) => void;
+}
 
 const fetchesOf = perAccount(() => ({ running: 0 }));
 
@@ -39,11 +44,12 @@ async function fetchTimeline(context: AccountContext, { automatic, signal }: Run
  */
 export async function refreshAll(
   context: AccountContext,
-  options: RunOptions = {},
+  { onTimeline, ...options }: RefreshOptions = {},
 ): Promise<RunResult> {
   const timeline = await fetchTimeline(context, options);
   if (!options.unattended) void syncQuietly(context);
   const matched = await matchTimeline(context, options);
+  onTimeline?.(timeline.failure);
   const search = await searchNetwork(context, options);
   const result = {
     at: context.now(),

@@ -1,6 +1,6 @@
 import { openTestAccount } from '@/test/support/account';
 import { matchBetweenRefreshes, refreshAll } from './refresh';
-import { startRefreshing } from './worker';
+import { refreshOnRequest, startRefreshing } from './worker';
 
 jest.mock('./refresh', () => ({
   refreshAll: jest.fn(async () => {}),
@@ -53,4 +53,13 @@ test('home posts that arrive between refreshes are matched', async () => {
   for (const feed of ['mentions', 'home'])
     await context.db.write(async (tx) => tx.announce('timeline', [feed]));
   expect(matchBetweenRefreshes).toHaveBeenCalledTimes(1);
+});
+
+test('opening does not repeat a refresh that the first screen has just asked for', async () => {
+  const opened = await openTestAccount();
+  jest.clearAllMocks();
+  void refreshOnRequest(opened);
+  startRefreshing(opened);
+  expect(runs()).toEqual(['asked']);
+  await opened.close();
 });

@@ -1,36 +1,50 @@
-import { onWake, type AccountContext } from '../context';
-import { matchBetweenRefreshes, refreshAll } from './refresh';
+import { FailureError } from '@/lib/failure';
+import { quietly } from '@/lib/quietly';
+import { perAccount, type AccountContext } from '../context';
+import { onCommit, onTimedRefresh, onTurn, onWake } from '../triggers';
+import { matchBetweenRefreshes, refreshAll, type RefreshOptions } from './refresh';
 
-const TIMED_EVERY_MS = 5 * 60_000;
 /** A glance at another app, or at a permission prompt, is not worth a refresh. */
 const FRESH_FOR_MS = 30_000;
 
+const freshnessOf = perAccount(() => ({ until: 0 }));
+
+async function refreshInView(context: AccountContext, options: RefreshOptions) {
+  freshnessOf(context).until = context.now() + FRESH_FOR_MS;
+  try {
+    await refreshAll(context, options);
+  } catch (error) {
+    freshnessOf(context).until = 0;
+    throw error;
+  }
+}
+
+/** A pull or a press. It ends with the timeline, and the collections' searches carry on after it. */
+export const refreshOnRequest = (context: AccountContext) =>
+  new Promise<void>((resolve, reject) => {
+    refreshInView(context, {
+      onTimeline: (failure) => (failure ? reject(new FailureError(failure)) : resolve()),
+    }).catch(reject);
+  });
+
 /** Refreshes when the app opens, returns or reconnects, and on a timer while it is in view. */
 export function startRefreshing(context: AccountContext): void {
-  const { foreground, online, preferences } = context;
-  let freshUntil = 0;
+  const { foreground, online } = context;
+  const freshness = freshnessOf(context);
 
   function refresh(automatic: boolean) {
-    if (!foreground.get() || !online.get() || context.now() < freshUntil) return;
-    freshUntil = context.now() + FRESH_FOR_MS;
-    refreshAll(context, { automatic }).catch(() => (freshUntil = 0));
+    if (foreground.get() && online.get() && context.now() >= freshness.until)
+      quietly(refreshInView(context, { automatic }));
   }
 
-  const timer = setInterval(() => {
-    if (preferences.get().backgroundRefresh) refresh(true);
-  }, TIMED_EVERY_MS);
-  const stops = [
-    () => clearInterval(timer),
-    online.subscribe(() => {
-      if (!online.get()) freshUntil = 0;
-    }),
+  onCommit(
+    context,
+    ({ type, id }) => type === 'timeline' && id === 'home' && foreground.get(),
     // If this fails, the cursors stay where they are and the next refresh takes the posts.
-    context.db.subscribe((changes) => {
-      if (foreground.get() && changes.some(({ type, id }) => type === 'timeline' && id === 'home'))
-        matchBetweenRefreshes(context).catch(() => {});
-    }),
-  ];
-  context.signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+    () => quietly(matchBetweenRefreshes(context)),
+  );
+  onTurn(context, online, false, () => (freshness.until = 0));
+  onTimedRefresh(context, () => refresh(true));
   onWake(context, () => refresh(false));
   refresh(false);
 }
