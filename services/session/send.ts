@@ -2,6 +2,7 @@ import { FailureError } from '@/lib/failure';
 import type { Observable } from '@/lib/observable';
 import type { Client } from '@/protocol/auth';
 import type { Call } from './types';
+import { wholeReply } from './wholeReply';
 
 /** How this device reaches the outside. */
 export interface Link {
@@ -31,8 +32,7 @@ export async function send(
   stops.forEach((stop) => stop?.addEventListener('abort', abort));
   try {
     const reply = await link.fetch(url, { ...init, body: body as BodyInit, signal: call.signal });
-    await reply.clone().arrayBuffer();
-    return reply;
+    return await wholeReply(reply, call.signal);
   } catch {
     if (isCancelled()) throw new FailureError({ kind: 'cancelled' });
     throw new FailureError({ kind: call.signal.aborted ? 'timeout' : 'unreachable' });

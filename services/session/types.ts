@@ -1,7 +1,7 @@
 export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   headers?: Record<string, string>;
-  body?: string | Uint8Array | FormData;
+  body?: string | Uint8Array;
   signal?: AbortSignal;
   timeoutMs?: number;
 }

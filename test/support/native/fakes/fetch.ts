@@ -19,16 +19,20 @@ export class NativeResponse extends globalThis.expo.SharedObject {
   get redirected() {
     return this.reply.redirected;
   }
+  /** As on Android, a body that breaks off ends without an error. */
   arrayBuffer() {
-    return this.call(() => this.reply.arrayBuffer());
+    return this.call(async () => {
+      const parts = [];
+      const read = async () => {
+        for await (const part of this.reply.body ?? []) parts.push(part);
+      };
+      await read().catch(() => {});
+      return Uint8Array.from(Buffer.concat(parts)).buffer;
+    });
   }
   text() {
     return this.call(() => this.reply.text());
   }
-  startStreaming() {
-    return this.call(async () => new Uint8Array(await this.reply.arrayBuffer()));
-  }
-  cancelStreaming() {}
 }
 
 export class NativeRequest {

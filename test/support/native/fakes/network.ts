@@ -1,5 +1,7 @@
 import { systemEvent } from '../appProcess';
 
+export const NetworkStateType = { NONE: 'NONE' };
+
 const changes = systemEvent();
 const state = () => ({
   type: radio.on ? 'WIFI' : 'NONE',
