@@ -41,8 +41,7 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
 
   function addNote() {
     adding.current = true;
-    if (editing.includes(NEW_NOTE)) showAddition();
-    else setEditor(NEW_NOTE, '');
+    setEditor(NEW_NOTE, '');
   }
 
   return (
@@ -85,7 +84,13 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
           </View>
         </View>
       </Body>
-      <WritingBar postId={postId} onAddNote={addNote} onAddPhoto={() => (adding.current = true)} />
+      {!editing.includes(NEW_NOTE) && (
+        <WritingBar
+          postId={postId}
+          onAddNote={addNote}
+          onAddPhoto={() => (adding.current = true)}
+        />
+      )}
     </>
   );
 }

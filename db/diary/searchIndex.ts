@@ -8,7 +8,8 @@ import { annotationsByEntry } from './read';
 
 /** Few enough that a swipe or a search queued behind a step hardly waits. */
 const ENTRIES_PER_STEP = 200;
-const WORDS_PER_SEGMENT = 65_536;
+/** A step rewrites most of its segment, and a search visits every segment: this balances the two. */
+export const WORDS_PER_SEGMENT = 65_536;
 const IDS_PER_SECOND = 2 ** 20;
 
 /** Announced when the backlog empties, for a search that could not yet see every entry. */

@@ -1,9 +1,11 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { Reader } from '../database';
 import { searchWords } from '../schema/diarySearch';
+import { WORDS_PER_SEGMENT } from './searchIndex';
 
 const LAST_CHARACTER = '\u{10ffff}';
-const DOCUMENTS_PER_SEGMENT = 3000;
+const USUAL_WORDS_PER_DOCUMENT = 22;
+const DOCUMENTS_PER_SEGMENT = WORDS_PER_SEGMENT / USUAL_WORDS_PER_DOCUMENT;
 /** Counting stops here: such a word is plainly common. */
 const MOST_COUNTED = 1500;
 /** Measured costs, relative to reading one row of `search_words`. */

@@ -2,7 +2,7 @@ import type { TextRange } from '../post/types';
 import { queryRanges } from './search';
 
 /** Even fully escaped, this many characters fit in one synced record. */
-export const LONGEST_PART = 40_000;
+const LONGEST_PART = 40_000;
 const EXCERPT = { lead: 40, length: 240 };
 
 /** Moves a cut back so that it does not fall inside an emoji or a rare letter. */
