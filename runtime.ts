@@ -28,7 +28,11 @@ const accounts: Accounts = createAccounts({
   openConnection,
   deleteDatabase,
   openImageStore,
-  clearLeftovers: forgetSeenPictures,
+  clearLeftovers: () =>
+    Promise.all([
+      forgetSeenPictures(),
+      import('@/platform/files/exportFolder').then(({ exportFolder }) => exportFolder.clear()),
+    ]),
 });
 
 /** The preferences are read and the account is restored. It never rejects: see `accounts.state`. */

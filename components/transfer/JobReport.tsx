@@ -7,6 +7,7 @@ import { Progress } from '@/components/ui/Progress';
 import { Spinner } from '@/components/ui/Spinner';
 import { Text } from '@/components/ui/Text';
 import { TINTS } from '@/components/ui/tones';
+import { useGo } from '@/hooks/useGo';
 import { MOVED, type JobState } from '@/lib/transfer/types';
 import { describeFailure } from '@/locales/failures';
 import { Counts } from './Counts';
@@ -35,12 +36,14 @@ interface Props {
 
 export function JobReport({ job, onCancel, onDismiss, onHandOver }: Props) {
   const { t } = useTranslation();
+  const go = useGo();
   const { kind, step, progress, tally, outcome } = job;
   const failure = outcome === 'done' ? null : outcome;
   const stage = failure ? 'stopped' : outcome ? 'done' : 'running';
   const { icon, tint } = LOOKS[stage];
   const consequence = consequenceOf(job);
   const exporting = kind === 'export';
+  const tab = kind === 'restore' ? 'Diary' : 'Collections';
 
   return (
     <>
@@ -90,6 +93,9 @@ export function JobReport({ job, onCancel, onDismiss, onHandOver }: Props) {
             onPress={onHandOver}
             className="mt-2"
           />
+        )}
+        {!exporting && stage === 'done' && (
+          <Button label={t(`transfer.job.open${tab}`)} onPress={() => go(tab)} className="mt-2" />
         )}
         <Button
           variant="quiet"

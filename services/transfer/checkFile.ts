@@ -19,6 +19,7 @@ const imageAmong = (paths: ReadonlySet<string>) => (part: Part) =>
  * the diary as it was. Returns the function that then adds it.
  */
 export async function checkFile(context: AccountContext, job: Job, zip: Zip, read: ReadBatches) {
+  // Consecutive batches share one set of paths, and so one listing of the ZIP.
   let paths = new Set<string>();
   const pathsByBatch: Set<string>[] = [];
   await read(({ imagePaths, progress }) => {

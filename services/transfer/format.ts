@@ -14,16 +14,23 @@ export const MANIFEST = 'tuckbird.json';
 const END_OF_TIME = Date.UTC(10_000, 0);
 const time = z.int().check(z.gte(0), z.lt(END_OF_TIME));
 
-/** Nothing that the network's own replies could not have led to, since screens rely on that. */
-const isSound = (post: Post): boolean =>
+const hasIdsAndTime = (post: Post): boolean =>
   [post.id, post.firstId].every((id) => wireId.safeParse(id).success) &&
   time.safeParse(post.createdAt).success &&
-  [
-    post.author.avatarUrl,
-    ...post.media.flatMap(({ url, videoUrl }) => [url, videoUrl]),
-    ...post.entities.map((entity) => (entity.kind === 'link' ? entity.url : null)),
-  ].every((url) => url === null || isWebAddress(url)) &&
-  (!post.quoted || isSound(post.quoted));
+  (!post.quoted || hasIdsAndTime(post.quoted));
+
+const onTheWeb = (url: string | null) => (url && isWebAddress(url) ? url : null);
+
+/** Screens open a post's addresses unchecked. A bad one is dropped, as it is from the network's replies. */
+const withWebAddressesOnly = (post: Post): Post => ({
+  ...post,
+  author: { ...post.author, avatarUrl: onTheWeb(post.author.avatarUrl) },
+  entities: post.entities.filter((entity) => entity.kind !== 'link' || onTheWeb(entity.url)),
+  media: post.media
+    .filter(({ url }) => onTheWeb(url))
+    .map((media) => ({ ...media, videoUrl: onTheWeb(media.videoUrl) })),
+  quoted: post.quoted && withWebAddressesOnly(post.quoted),
+});
 
 const version = { updatedAt: time, extra: z.optional(z.record(z.string(), z.unknown())) };
 
@@ -31,7 +38,7 @@ const version = { updatedAt: time, extra: z.optional(z.record(z.string(), z.unkn
 const image = { key: tokenSchema, file: z.nullable(z.string()) };
 
 const entrySchema = z.object({
-  post: postSchema.check(z.refine(isSound)),
+  post: z.pipe(postSchema.check(z.refine(hasIdsAndTime)), z.transform(withWebAddressesOnly)),
   archivedAt: time,
   keptAt: z.nullable(time),
   ...version,

@@ -13,7 +13,7 @@ type FileOf = (url: string | null) => string | null | undefined;
 function picture(file: string | null | undefined, description: string, badge?: string | false) {
   if (!file)
     return markup`<span class="absent">${i18n.t('transfer.book.absent', { description })}</span>`;
-  return markup`<a href="../${file}"><img src="../${file}" alt="${description}" decoding="async">${badge && markup`<small>${badge}</small>`}</a>`;
+  return markup`<a href="../${file}"><img src="../${file}" alt="${description}">${badge && markup`<small>${badge}</small>`}</a>`;
 }
 
 function gallery({ media, sensitive }: Post, fileOf: FileOf) {

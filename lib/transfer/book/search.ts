@@ -4,7 +4,7 @@ import { pageName } from './page';
 import type { ExportedEntry } from './types';
 
 // A page that is opened from a folder may load scripts beside it, but may not fetch anything.
-// So each page's words are a script, and a search loads them one by one, newest first.
+// So each page's words are a script, and a search loads them as it goes, newest first.
 
 export const searchPath = (page: number) => `search/${pageName(page)}.js`;
 
@@ -21,26 +21,29 @@ export function searchData(entries: readonly ExportedEntry[]): string {
 
 export const SEARCH_SCRIPT = markup`
 const AT_ONCE = 50;
+const PAGES_AHEAD = 16;
 const [form] = document.forms;
 const [calendar, results] = ['calendar', 'results'].map((id) => document.getElementById(id));
 const [list, notice, more] = results.children;
 const element = (name, properties) => Object.assign(document.createElement(name), properties);
 const fold = (text) => text.normalize('NFKD').replace(/[\\u0300-\\u036f]/g, '').toLowerCase();
+const nameOf = (page) => String(page).padStart(4, '0');
+const loaded = [];
 let current;
 
 const rowsOf = (page) =>
-  new Promise((resolve) => {
-    const script = element('script', { src: 'search/' + page + '.js' });
+  (loaded[page] ??= new Promise((resolve) => {
+    const script = element('script', { src: 'search/' + nameOf(page) + '.js' });
     script.onload = script.onerror = () => {
       script.remove();
       resolve(script.rows ?? []);
     };
     document.head.append(script);
-  });
+  }));
 
 function show(row, page, words) {
   const text = row.texts.find((each) => words.some((word) => fold(each).includes(word)));
-  const link = element('a', { href: 'pages/' + page + '.html#' + row.id });
+  const link = element('a', { href: 'pages/' + nameOf(page) + '.html#' + row.id });
   link.append(
     element('small', { textContent: row.date + ' · ' }),
     element('strong', { textContent: row.author, dir: 'auto' }),
@@ -54,13 +57,14 @@ async function findMore(search) {
   more.hidden = true;
   notice.textContent = notice.dataset.busy;
   while (search.page > 0 && list.children.length < wanted) {
-    const page = String(search.page--).padStart(4, '0');
+    const page = search.page--;
+    for (let next = page; next > Math.max(0, page - PAGES_AHEAD); next--) rowsOf(next);
     const rows = await rowsOf(page);
     if (search !== current) return;
     for (const row of rows) {
       if (search.collection && !row.collections.includes(search.collection)) continue;
-      const text = fold([row.author, ...row.texts].join(' '));
-      if (search.words.every((word) => text.includes(word))) show(row, page, search.words);
+      row.folded ??= fold([row.author, ...row.texts].join(' '));
+      if (search.words.every((word) => row.folded.includes(word))) show(row, page, search.words);
     }
   }
   notice.textContent = list.children.length > 0 ? '' : notice.dataset.none;

@@ -15,6 +15,7 @@ export const STYLE = markup`
 body { max-width: 46rem; margin: auto; padding: 1.5rem 1rem 3rem; background: var(--page); color: var(--ink); font: 1rem/1.5 system-ui, sans-serif; overflow-wrap: anywhere; }
 body > footer { margin-top: 3rem; text-align: center; }
 a, b { color: var(--accent); }
+b { display: inline-block; }
 small { color: var(--muted); font: 500 0.8125rem/1.4 system-ui, sans-serif; }
 h1, h2, h3 { font-family: var(--serif); line-height: 1.15; letter-spacing: -0.015em; }
 
@@ -58,6 +59,7 @@ article header a { color: inherit; text-decoration-color: var(--line); }
 form { display: flex; flex-wrap: wrap; gap: 0.5rem; margin-bottom: 1.5rem; }
 input, select { flex: 1 1 11rem; min-width: 0; height: 3.25rem; padding: 0 1rem; border: 1px solid var(--line); border-radius: 1.125rem; background: var(--card); color: inherit; font: inherit; }
 input { flex: 4 1 16rem; }
+select { padding-inline-end: 2.5rem; appearance: none; background: conic-gradient(from -45deg at bottom, var(--muted) 90deg, transparent 0) right 1.125rem center / 12px 6px no-repeat var(--card); }
 ::placeholder { color: var(--muted); }
 .year { margin-top: 2rem; break-inside: avoid; }
 .year div { display: grid; grid-template-columns: repeat(6, 1fr); gap: 0.375rem; margin-top: 0.75rem; }

@@ -79,7 +79,6 @@ export const exportDiary = (
     if (scope.total === 0) throw new FailureError({ kind: 'nothingToExport' });
 
     await folder.clear();
-    context.signal.addEventListener('abort', () => void folder.clear().catch(() => {}));
     const file = await folder.create(fileNameOf(scope.only?.name ?? 'diary', context.now()));
     try {
       await pack(context, job, writeZip(file), scope);

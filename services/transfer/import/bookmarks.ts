@@ -18,7 +18,7 @@ export const importBookmarks = (context: AccountContext, most: number | null) =>
     let fetched = 0;
     let page: PostPage | undefined;
     do {
-      await job.advance('adding', most && fetched / most);
+      await job.advance('adding', most && page ? fetched / most : null);
       const limit = (most ?? Infinity) - fetched;
       page = await fetchBookmarks(context, {
         limit,

@@ -192,7 +192,7 @@ test.each([
   [
     'has an oversized item',
     withLikes(`x = [{"like":${' '.repeat(17_000_000)}1}]`),
-    { ...damaged, kind: 'partTooLarge' },
+    { ...damaged, kind: 'partTooLarge', megabytes: 16 },
   ],
   ['is an export', { 'data/tuckbird.json': '{}' }, { kind: 'isExport' }],
   ['has only pictures', { 'data/tweets_media/1-a.jpg': PHOTO }, { kind: 'notXArchive' }],

@@ -1,68 +1,23 @@
 import type { Transaction } from '@/db/database';
-import { readAuthor } from '@/lib/post/includes';
-import type { Author, Post } from '@/lib/post/types';
+import type { Post } from '@/lib/post/types';
 import { importIdOf } from '@/lib/transfer/imports';
 import { sumOf, type Skip } from '@/lib/transfer/types';
-import { readAccount, readNoteTweet, readProfile } from '@/lib/transfer/xArchive/items';
-import { indexLongTexts } from '@/lib/transfer/xArchive/longTexts';
 import { likedPost, ownPost } from '@/lib/transfer/xArchive/posts';
 import { i18n } from '@/locales/i18n';
 import type { IncomingFile } from '@/platform/files/types';
 import type { AccountContext } from '../../context';
 import { checkFile } from '../checkFile';
-import { runJob, type Job } from '../job';
+import { runJob } from '../job';
 import { findData, type DataFolder } from '../zip/contents';
 import { forEachListed } from '../zip/json';
 import { readZip } from '../zip/read';
 import { addPosts, type Destination } from './addPosts';
+import { longTextsOf, ownerOf, partsOf, photoPath } from './xArchiveFiles';
 
 const BATCH = 200;
 const FILES = { posts: 'tweets?', likes: 'like' };
 
 export type ArchiveSource = keyof typeof FILES;
-
-/** A large file continues in `name-part1.js` and so on. */
-function partsOf({ parts }: DataFolder, pattern: string) {
-  const named = new RegExp(`^${pattern}(-part\\d+)?\\.js$`);
-  return [...parts].flatMap(([name, part]) => (named.test(name) ? part : []));
-}
-
-async function readAll<Item>(
-  job: Job,
-  data: DataFolder,
-  name: string,
-  read: (item: unknown) => Item | null,
-) {
-  const items: Item[] = [];
-  for (const part of partsOf(data, name))
-    await forEachListed(part, (listed) => {
-      const item = read(listed);
-      if (item) items.push(item);
-      return job.advance();
-    });
-  return items;
-}
-
-async function ownerOf(job: Job, data: DataFolder): Promise<Author | undefined> {
-  const [account] = await readAll(job, data, 'account', readAccount);
-  const [profile] = await readAll(job, data, 'profile', readProfile);
-  return (
-    account &&
-    readAuthor({
-      id: account.accountId,
-      username: account.username,
-      name: account.accountDisplayName,
-      profile_image_url: profile?.avatarMediaUrl,
-    })
-  );
-}
-
-/** An archive has a post's photos, named after both, but no still of a video. */
-function photoPath({ folder, parts }: DataFolder, post: Post, url: string) {
-  if (!post.media.some((media) => media.url === url && media.kind === 'photo')) return null;
-  const photos = parts.has('tweet.js') ? 'tweet_media' : 'tweets_media';
-  return `${folder}${photos}/${post.id}-${url.slice(url.lastIndexOf('/') + 1)}`;
-}
 
 function batchOf(
   context: AccountContext,
@@ -95,7 +50,7 @@ export const importXArchive = (
     const zip = await readZip(file);
     const data = await findData(job, zip, 'xArchive');
     const owner = (await ownerOf(job, data)) ?? context.user;
-    const findLongText = indexLongTexts(await readAll(job, data, 'note-tweet', readNoteTweet));
+    const findLongText = await longTextsOf(job, data);
     const unknownAuthor = i18n.t('transfer.unknownAuthor');
     const readers = {
       posts: (item: unknown) => ownPost(item, owner, findLongText, context.now()),

@@ -7,7 +7,8 @@ import { savePhoto } from '../../diary/annotations';
 
 const PHOTO = new Uint8Array(Buffer.from('the bytes of a photo'));
 const EMPTY = { records: [], images: [] };
-const [MANIFEST, LAST] = ['data/tuckbird.json', 'data/entries-0002.json'];
+const MANIFEST = 'data/tuckbird.json';
+const [FIRST, LAST] = ['data/entries-0001.json', 'data/entries-0002.json'];
 let zip, original, device;
 
 beforeAll(async () => {
@@ -98,7 +99,7 @@ test.each([
   [
     'has an oversized data file',
     () => changed(LAST, (json) => json.padEnd(16_000_001)),
-    { kind: 'partTooLarge', name: LAST },
+    { kind: 'partTooLarge', name: LAST, megabytes: 16 },
   ],
   [
     'has one wrong bit in a photo',
@@ -116,14 +117,23 @@ test.each([
     invalid(/photo\.key$/),
   ],
   [
-    'has an address that is not on the web',
-    () => changed(LAST, (json) => json.replace('"avatarUrl":null', '"avatarUrl":"file:///a.jpg"')),
+    'has a post id that is none',
+    () => changed(LAST, (json) => json.replace('"firstId":"', '$&no')),
     invalid(/post$/),
   ],
 ])('a file that %s is refused with the cause, and nothing changes', async (_, make, failure) => {
   expect((await restore(device, await make())).outcome).toEqual(failure);
   expect(await contentsOf(device)).toEqual(EMPTY);
   expect(device.images.files.size).toBe(0);
+});
+
+test('addresses that are not on the web are dropped, and their post is kept', async () => {
+  const withLocalAddresses = (json) =>
+    json
+      .replace('"avatarUrl":null', '"avatarUrl":"file:///a.jpg"')
+      .replace('"entities":[', '$&{"kind":"link","start":0,"end":4,"url":"tel:123"}');
+  await restore(device, changed(LAST, withLocalAddresses));
+  expect(await contentsOf(device)).toEqual(original);
 });
 
 test('an image is stored under its key, whatever its name in the ZIP', async () => {
@@ -138,6 +148,19 @@ test('an image is stored under its key, whatever its name in the ZIP', async () 
     }),
   );
   expect([...device.images.files]).toEqual([[key, PHOTO]]);
+});
+
+test('images are found however many the file names', async () => {
+  const files = unpack(zip);
+  const entries = JSON.parse(files[FIRST]).map((entry, at) => ({
+    ...entry,
+    pictures: Array.from({ length: 51 }, (_, index) => {
+      const key = `${at}-${index}`;
+      return { url: 'https://pics.example/a', size: 'small', key, file: `images/${key}` };
+    }),
+  }));
+  await restore(device, pack({ ...files, [FIRST]: JSON.stringify(entries), 'images/0-0': PHOTO }));
+  expect([...device.images.files.keys()]).toEqual(['0-0', original.images[0][0]]);
 });
 
 test('a restore cancelled while checking changes nothing', async () => {

@@ -7,8 +7,12 @@ import type { Part } from './read';
 const LARGEST_JSON = 16_000_000;
 const OPEN_BRACKET = 0x5b;
 
+export function limitSize(name: string, bytes: number, most = LARGEST_JSON) {
+  if (bytes > most) throw new FailureError({ kind: 'partTooLarge', name, megabytes: most / 1e6 });
+}
+
 export async function readJson({ name, size, bytes }: Part): Promise<unknown> {
-  if (size > LARGEST_JSON) throw new FailureError({ kind: 'partTooLarge', name });
+  limitSize(name, size);
   const content = await bytes();
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(content));
@@ -55,8 +59,7 @@ export async function forEachListed(
       if (place !== 'after') throw new FailureError({ kind: 'partDamaged', name });
     }
     if (items.length > 0) lastItemAt = bytesRead;
-    if (bytesRead - lastItemAt > LARGEST_JSON)
-      throw new FailureError({ kind: 'partTooLarge', name });
+    limitSize(name, bytesRead - lastItemAt);
     for (const item of items.splice(0)) await take(item, bytesRead);
   });
   if (place !== 'after') throw new FailureError({ kind: 'partDamaged', name });
