@@ -19,3 +19,5 @@ export function useRun() {
     [dispatch],
   );
 }
+
+export type Run = ReturnType<typeof useRun>;

@@ -1,5 +1,4 @@
 import { useCallback } from 'react';
-import { useDispatch } from 'react-redux';
 import { readableLink } from '@/lib/post/addresses';
 import { describeFailure } from '@/locales/failures';
 import { i18n } from '@/locales/i18n';
@@ -8,14 +7,12 @@ import { secrets } from '@/platform/secrets';
 import type { ReadLaterAccount } from '@/protocol/readLater';
 import { overlays, showFailure, showMenu, showToast } from '@/store/overlays';
 import { readLaterApi } from '@/store/readLater';
-import type { Store } from '@/store/store';
 import { useGo } from './useGo';
-
-const UNTRACKED = { track: false };
+import { useRun, type Run } from './useRun';
 
 const { accountsToOffer, saveLink } = readLaterApi.endpoints;
 
-async function offer(dispatch: Store['dispatch'], openSettings: () => void, url: string) {
+async function offer(run: Run, openSettings: () => void, url: string) {
   const inBrowser = {
     icon: 'open-outline',
     label: i18n.t('readLater.openInBrowser'),
@@ -26,7 +23,7 @@ async function offer(dispatch: Store['dispatch'], openSettings: () => void, url:
     const { handle, host } = account;
     showToast({ text: i18n.t('readLater.saving', { host }), icon: 'time' });
     try {
-      await dispatch(saveLink.initiate({ handle, url }, UNTRACKED)).unwrap();
+      await run(saveLink, { handle, url });
       showToast({ text: i18n.t('readLater.saved', { host }), icon: 'checkmark-circle' });
     } catch (error) {
       overlays.toast.set(null);
@@ -41,7 +38,7 @@ async function offer(dispatch: Store['dispatch'], openSettings: () => void, url:
     }
   }
 
-  const accounts = await dispatch(accountsToOffer.initiate(secrets, UNTRACKED)).unwrap();
+  const accounts = await run(accountsToOffer, secrets);
   const choices = accounts.map((account) => ({
     icon: 'library' as const,
     label: account.kind === 'other' ? account.host : i18n.t(`readLater.kinds.${account.kind}.name`),
@@ -62,10 +59,10 @@ async function offer(dispatch: Store['dispatch'], openSettings: () => void, url:
 
 /** Returns a function that asks which read-later account a link should go to, and saves it there. */
 export function useSaveLink() {
-  const dispatch = useDispatch<Store['dispatch']>();
+  const run = useRun();
   const go = useGo();
   return useCallback(
-    (url: string) => void offer(dispatch, () => go('ReadLater'), url).catch(showFailure),
-    [dispatch, go],
+    (url: string) => void offer(run, () => go('ReadLater'), url).catch(showFailure),
+    [run, go],
   );
 }

@@ -1,2 +1,2 @@
-/** Lets work run on whose failure is shown elsewhere, or is mended by the next try. */
+/** For work that nobody waits on: its failure is harmless, or is shown elsewhere. */
 export const quietly = (work: Promise<unknown>): void => void work.catch(() => {});

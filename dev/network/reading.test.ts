@@ -1,5 +1,5 @@
+import { DAY, MINUTE } from '@/lib/time';
 import { standInForEachTest, textsOf } from '../../test/support/standIn';
-import { DAY, MINUTE } from './time';
 
 const x = standInForEachTest();
 const search = (query, more = {}) => x.get('/2/tweets/search/recent', { query, ...more });

@@ -44,3 +44,11 @@ export function failureOf(error: unknown): Failure {
   if (cause) return failureOf(cause);
   return { kind: DISK_FULL.test(String(error)) ? 'diskFull' : 'unexpected' };
 }
+
+/** For `catch`: recovers from one kind of failure, and throws any other. */
+export const onFailure =
+  <Result>(kind: Failure['kind'], recover: () => Result) =>
+  (error: unknown): Result => {
+    if (failureOf(error).kind !== kind) throw error;
+    return recover();
+  };

@@ -1,5 +1,7 @@
+import { MINUTE } from '../time';
+
 // The network allows 15 reads of the inbox in 15 minutes.
-const WINDOW_MS = 15 * 60_000;
+const WINDOW_MS = 15 * MINUTE;
 const ALLOWED = 15;
 
 /** The rest is kept for Refresh, and for checking on a send that got no answer. */

@@ -1,10 +1,11 @@
 import { isSameDay } from 'date-fns/isSameDay';
+import { MINUTE } from '../time';
 import type { Draft } from '../compose/types';
 import type { Author } from '../post/types';
 import type { History, Message } from './types';
 
 /** Messages from one person this close together read as one turn, with one name and one time. */
-const TURN_GAP_MS = 5 * 60_000;
+const TURN_GAP_MS = 5 * MINUTE;
 
 export interface MessageRow {
   kind: 'message';

@@ -1,2 +1,4 @@
+import { DAY, MINUTE } from '../time';
+
 /** Search reaches back seven days. The margin allows for a slow call and a clock that is off. */
-export const SEARCH_REACH_MS = (7 * 24 * 60 - 10) * 60_000;
+export const SEARCH_REACH_MS = 7 * DAY - 10 * MINUTE;

@@ -1,3 +1,5 @@
+import { DAY } from '../time';
+
 /** What the network charges for each item, in thousandths of a dollar so that sums are exact. */
 export const PRICES = {
   postRead: 5,
@@ -22,9 +24,7 @@ export interface Charge {
 export const dollarsFor = (charges: readonly Charge[]) =>
   charges.reduce((sum, { item, count }) => sum + PRICES[item] * count, 0) / 1000;
 
-const DAY_MS = 86_400_000;
-
 /** The network bills by the UTC day, counted here from 1970. */
-export const billingDay = (time: number) => Math.floor(time / DAY_MS);
+export const billingDay = (time: number) => Math.floor(time / DAY);
 
-export const startOfBillingDay = (day: number) => day * DAY_MS;
+export const startOfBillingDay = (day: number) => day * DAY;

@@ -1,3 +1,5 @@
+import { quietly } from '@/lib/quietly';
+import { MINUTE } from '@/lib/time';
 import {
   SHORTEST_INTERVAL_MINUTES,
   TIME_BUDGET_MS,
@@ -9,7 +11,7 @@ let defined: BackgroundWork | undefined;
 let timer: ReturnType<typeof setInterval> | undefined;
 
 function runIfHidden() {
-  if (document.hidden) defined?.(AbortSignal.timeout(TIME_BUDGET_MS)).catch(() => {});
+  if (document.hidden && defined) quietly(defined(AbortSignal.timeout(TIME_BUDGET_MS)));
 }
 
 /** A browser's only background is a tab that is open and out of view. */
@@ -19,7 +21,7 @@ export const backgroundTask: BackgroundTask = {
   },
   async setScheduled(scheduled) {
     clearInterval(timer);
-    if (scheduled) timer = setInterval(runIfHidden, SHORTEST_INTERVAL_MINUTES * 60_000);
+    if (scheduled) timer = setInterval(runIfHidden, SHORTEST_INTERVAL_MINUTES * MINUTE);
   },
   reach: async () => 'whileOpen',
 };

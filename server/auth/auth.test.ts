@@ -1,9 +1,9 @@
+import { DAY } from '@/lib/time';
 import { createVault } from '@/server/crypto';
 import { postJson } from '@/services/session/auth';
 import { prove, serversForEachTest } from '@/test/support/device';
 import { endIdleSessions } from './sessions';
 
-const DAY = 86_400_000;
 const servers = serversForEachTest();
 
 const post = (path, body) => fetch(servers.backend.url + path, postJson(body));

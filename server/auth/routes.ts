@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { URL } from 'node:url';
 import cookie from '@fastify/cookie';
 import type { FastifyPluginAsync } from 'fastify';
@@ -12,7 +13,7 @@ import { endIdleSessions, endSession, findByRefreshToken, IDLE_LIFE_MS } from '.
 import { refresh, signIn } from './signIn';
 
 const COOKIE = 'tuckbird_refresh';
-const SWEEP_EVERY_MS = 6 * 3_600_000;
+const SWEEP_EVERY_MS = 6 * millisecondsInHour;
 
 const callbackQuery = z.object({ state: z.string(), code: z.string().optional() });
 

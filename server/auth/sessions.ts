@@ -1,3 +1,4 @@
+import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 import { randomUUID } from 'node:crypto';
 import type { Client } from '@/protocol/auth';
 import type { Backend } from '../backend';
@@ -9,10 +10,9 @@ export interface Session {
   accountId: string;
 }
 
-const HOUR_MS = 3_600_000;
-const TOKEN_LIFE_MS = 2 * HOUR_MS;
+const TOKEN_LIFE_MS = 2 * millisecondsInHour;
 /** As long as the network's own refresh tokens last. */
-export const IDLE_LIFE_MS = 180 * 24 * HOUR_MS;
+export const IDLE_LIFE_MS = 180 * millisecondsInDay;
 
 export async function createSession({ store, now }: Backend, accountId: string, client: Client) {
   const tokens = { sessionToken: newToken(), refreshToken: newToken() };

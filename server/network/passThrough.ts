@@ -14,7 +14,6 @@ const LISTED = {
     '/2/users/:id/tweets',
     '/2/users/:id/mentions',
     '/2/users/:id/bookmarks',
-    '/2/tweets',
     '/2/tweets/:id',
     '/2/tweets/:id/quote_tweets',
     '/2/tweets/search/recent',

@@ -1,14 +1,13 @@
 import { Mutex } from 'async-mutex';
 import { failureOf } from '@/lib/failure';
 import { createObservable } from '@/lib/observable';
+import { quietly } from '@/lib/quietly';
 import type { Credentials } from '../session/session';
 import { openAccount, type OpenedAccount } from './open';
 import { forgetAccount, recallAccount, rememberAccount } from './remembered';
 import { createRevocations } from './revocations';
 import { createSignIn } from './signIn';
 import type { Accounts, AccountState, Device } from './types';
-
-const ignore = () => {};
 
 /** Which account is open on this device. Changes to that take turns. */
 export function createAccounts(device: Device): Accounts {
@@ -19,11 +18,11 @@ export function createAccounts(device: Device): Accounts {
   let opened: OpenedAccount | null = null;
 
   const fail = (error: unknown) => state.set({ status: 'failed', failure: failureOf(error) });
-  const tellBackend = () => void revocations.settle().catch(ignore);
+  const tellBackend = () => quietly(revocations.settle());
 
   async function open(account: Credentials | null) {
     if (!account) return state.set({ status: 'signedOut' });
-    opened = await openAccount(device, account, () => void lose(account).catch(ignore));
+    opened = await openAccount(device, account, () => quietly(lose(account)));
     state.set({ status: account.lost ? 'lost' : 'signedIn', context: opened.context });
   }
 

@@ -1,7 +1,7 @@
 import { openDatabase, type Transaction } from '@/db/database';
 import { clearMessages } from '@/db/messages/write';
-import { clearProfiles } from '@/db/profiles/write';
 import { clearTimelines } from '@/db/timeline/write';
+import { quietly } from '@/lib/quietly';
 import type { AccountContext } from '../context';
 import { forgetReadLater } from '../readLater/handles';
 import { createSession, type Credentials } from '../session/session';
@@ -22,7 +22,6 @@ async function openNamed(device: Device, name: string) {
 async function clearCaches(tx: Transaction) {
   await clearTimelines(tx);
   await clearMessages(tx);
-  await clearProfiles(tx);
 }
 
 /** Each account has a database and an image folder of its own, so no other account can see them. */
@@ -41,7 +40,7 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
     onLost,
     onRefreshed(credentials) {
       // The refresh token never changes, so a failed save costs only another refresh.
-      if (!signal.aborted) rememberAccount(device, credentials).catch(() => {});
+      if (!signal.aborted) quietly(rememberAccount(device, credentials));
     },
   });
   const context: AccountContext = {

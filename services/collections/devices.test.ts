@@ -1,6 +1,7 @@
+import { DAY } from '@/lib/time';
 import { purge } from '@/server/sync/purge';
 import { startBackend } from '@/test/support/backend';
-import { collect, DAY, textsIn } from '@/test/support/collections';
+import { collect, textsIn } from '@/test/support/collections';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { deleteEntry } from '../diary/archive';
 import { refreshAll } from '../refresh/refresh';

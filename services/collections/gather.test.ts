@@ -1,6 +1,7 @@
 import { deleteEntries } from '@/db/diary/tombstones';
 import { findPost } from '@/db/posts';
-import { collect, DAY, diaryTexts, summaryOf, textsIn } from '@/test/support/collections';
+import { DAY, MINUTE } from '@/lib/time';
+import { collect, diaryTexts, summaryOf, textsIn } from '@/test/support/collections';
 import { importIdOf } from '@/lib/transfer/imports';
 import { makePost } from '@/test/support/posts';
 import { accountOnNetwork } from '@/test/support/onNetwork';
@@ -71,7 +72,7 @@ test('an edited post is not gathered a second time', async () => {
 test('automatic writes carry the lowest stamp, and a run leaves the collection’s own alone', async () => {
   const id = await collect(reader, ['kiln']);
   const savedAt = x.time;
-  x.time += 60_000;
+  x.time += MINUTE;
   await arrive('kiln');
   const stamps = 'select updatedAt from entries union all select updatedAt from collection_items';
   expect(await reader.connection.query(stamps, [])).toEqual([[0], [0]]);

@@ -7,11 +7,12 @@ import type { CollectionItem } from '@/db/schema/collections';
 import type { Entry } from '@/db/schema/diary';
 import type { Post } from '@/lib/post/types';
 import { automaticStamp, membershipIdOf } from '@/lib/records';
+import { DAY } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { newEntry } from '../diary/newEntry';
 
 /** Shorter than a tombstone's 30 days, so that a post stops matching before its removal is forgotten. */
-const OLDEST_MATCH_MS = 21 * 24 * 60 * 60_000;
+const OLDEST_MATCH_MS = 21 * DAY;
 
 export interface Find {
   collectionId: string;

@@ -1,5 +1,5 @@
 import type { Gap, SearchCursor } from '@/lib/collections/types';
-import { failureOf } from '@/lib/failure';
+import { onFailure } from '@/lib/failure';
 import { timeOfId } from '@/lib/post/ids';
 import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
@@ -29,12 +29,13 @@ export async function readQuery(
     return searchRecent(context, query, { ...options, ...range, sinceId });
   };
 
-  let page = await ask({ limit: most }).catch((error: unknown) => {
+  let page = await ask({ limit: most }).catch(
     // With a slow clock, an id can be too old for the network while it still looks fresh here.
-    if (failureOf(error).kind !== 'staleCursor') throw error;
-    sinceId = null;
-    return ask({ limit: most });
-  });
+    onFailure('staleCursor', () => {
+      sinceId = null;
+      return ask({ limit: most });
+    }),
+  );
   const posts = [...page.posts];
   let { newestId, oldestId } = page;
   // A page counts as at least the smallest, so that a run of empty ones comes to an end.

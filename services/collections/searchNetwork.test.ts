@@ -1,4 +1,5 @@
-import { collect, DAY, summaryOf, textsIn } from '@/test/support/collections';
+import { DAY, MINUTE } from '@/lib/time';
+import { collect, summaryOf, textsIn } from '@/test/support/collections';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { refreshAll } from '../refresh/refresh';
 import { dismissGaps } from './offers';
@@ -118,7 +119,7 @@ test('a 429 is shown on the collection, loses nothing, and puts it first in the 
   await follow(['kiln']);
   const clay = await follow(['clay']);
   const when = (call) => call.query.query.includes('clay');
-  x.network.fail('search', { status: 429, resetAt: x.time + 60_000, when, times: 1 });
+  x.network.fail('search', { status: 429, resetAt: x.time + MINUTE, when, times: 1 });
   await searchNetwork(reader);
   expect(await summaryOf(reader, clay)).toMatchObject({
     posts: 0,

@@ -1,6 +1,6 @@
 import { dropListing, extendListing, readListing, type ListingKey } from '@/db/discussion/listings';
 import { cachePosts } from '@/db/posts';
-import { failureOf } from '@/lib/failure';
+import { onFailure } from '@/lib/failure';
 import { listedId } from '@/lib/post/facts';
 import type { AccountContext } from '../context';
 import type { PostPage } from '../network/pages';
@@ -54,10 +54,9 @@ export async function extendQuotes(context: AccountContext, id: string, directio
   const saved = await context.db.read((reader) => readListing(reader, key));
   if (direction === 'older' && saved && !saved.cursor) return;
   const pageToken = direction === 'older' ? saved?.cursor : null;
-  const page = await fetchQuotes(context, id, { pageToken, limit: PAGE_SIZE }).catch((error) => {
-    if (failureOf(error).kind !== 'staleCursor') throw error;
-    return fetchQuotes(context, id, { limit: PAGE_SIZE });
-  });
+  const page = await fetchQuotes(context, id, { pageToken, limit: PAGE_SIZE }).catch(
+    onFailure('staleCursor', () => fetchQuotes(context, id, { limit: PAGE_SIZE })),
+  );
   const joinsSaved =
     direction === 'newer' && saved?.posts.some((post) => listedId(post) === page.oldestId);
   await savePage(context, key, page, {

@@ -1,10 +1,11 @@
 import { readListing } from '@/db/discussion/listings';
+import { MINUTE } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { extendQuotes } from './listings';
 import { loadOlderReplies } from './thread';
 
 /** Quotes cannot be asked for since an id, and their allowance is small. */
-const FRESH_MS = 15 * 60_000;
+const FRESH_MS = 15 * MINUTE;
 
 export async function loadQuotes(
   context: AccountContext,

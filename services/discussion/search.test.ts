@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { MOST_KEPT, readListing, recentSubjects } from '@/db/discussion/listings';
 import { heldPosts } from '@/db/posts';
+import { MINUTE } from '@/lib/time';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { PAGE_SIZE } from './listings';
 import { runSearch } from './search';
@@ -11,7 +12,7 @@ const saved = () =>
   x.account.db.read((reader) => readListing(reader, { kind: 'search', subject: '#kiln' }));
 function addResults(count) {
   const added = x.network.addPosts(count, (n) => ({ text: `#kiln ${n}` }));
-  x.time += 60_000;
+  x.time += MINUTE;
   return added.map((post) => post.id).reverse();
 }
 async function readToEnd() {

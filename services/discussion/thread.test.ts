@@ -1,12 +1,12 @@
 import { readDiscussion } from '@/db/discussion/discussion';
 import { cachePosts } from '@/db/posts';
+import { DAY, MINUTE } from '@/lib/time';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { fetchHome } from '../network/timelines';
 import { PAGE_SIZE } from './listings';
 import { loadOlderReactions, loadQuotes } from './reactions';
 import { loadOlderReplies, loadThread } from './thread';
 
-const MINUTE = 60_000;
 const x = accountOnNetwork();
 
 function say(author, text, replyTo = undefined, rest = {}) {
@@ -67,7 +67,7 @@ test.each([
 test('replies past the search window are counted as unseen', async () => {
   const root = say('ada', 'Root');
   say('ben', 'Old', root);
-  x.time += 8 * 24 * 60 * MINUTE;
+  x.time += 8 * DAY;
   say('cy', 'New', root);
   const discussion = await open(root);
   expect([outline(discussion), discussion.unseenCount]).toEqual([['New'], 1]);

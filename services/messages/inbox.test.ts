@@ -4,13 +4,13 @@ import { countUnreadMessages } from '@/db/messages/unread';
 import { clearMessages, markRead } from '@/db/messages/write';
 import { findUnfinished, listSubmitted } from '@/db/outbox/read';
 import { handOverAddress } from '@/lib/compose/draft';
+import { MINUTE } from '@/lib/time';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { draftsOf, press, written } from '@/test/support/outbox';
 import { saveDraft } from '../outbox/drafts';
 import { conversationWith } from './people';
 import { loadEarlierMessages, pollMessages, refreshMessages } from './refresh';
 
-const MINUTE = 60_000;
 const x = accountOnNetwork();
 
 function say(from, text, rest = {}) {

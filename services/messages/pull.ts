@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { inboxCalls, inboxCursor, NO_CURSOR, type InboxCursor } from '@/db/messages/cursor';
-import { failureOf, FailureError } from '@/lib/failure';
+import { FailureError, onFailure } from '@/lib/failure';
 import { heldUntil, recentCalls } from '@/lib/messages/pacing';
 import { compareIds } from '@/lib/post/ids';
 import { perAccount, type AccountContext } from '../context';
@@ -54,17 +54,12 @@ async function catchUp(context: AccountContext, options?: CallOptions): Promise<
   }
 }
 
-const onStaleToken = (recover: () => Promise<void>) => (error: unknown) => {
-  if (failureOf(error).kind !== 'staleCursor') throw error;
-  return recover();
-};
-
 /** Returns once every event that the network had when it was called is stored. */
 export const pullMessages = (context: AccountContext, options?: CallOptions) =>
   turnsOf(context).runExclusive(async () => {
     const cursor = await context.db.read(inboxCursor.read);
     const abandon = () => commit(context, [], { ...cursor, catchUp: null });
-    if (cursor.catchUp) await catchUp(context, options).catch(onStaleToken(abandon));
+    if (cursor.catchUp) await catchUp(context, options).catch(onFailure('staleCursor', abandon));
     await catchUp(context, options);
   });
 
@@ -87,5 +82,5 @@ export const pullEarlierMessages = (context: AccountContext) =>
       await catchUp(context);
       await extend();
     }
-    await extend().catch(onStaleToken(startOver));
+    await extend().catch(onFailure('staleCursor', startOver));
   });

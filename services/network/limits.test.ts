@@ -1,5 +1,6 @@
 import { chargesSince } from '@/db/usage/charges';
 import { storedLimits } from '@/db/usage/limits';
+import { MINUTE } from '@/lib/time';
 import { describeFailure } from '@/locales/failures';
 import { fillDisk } from '@/test/support/connection';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
@@ -8,7 +9,6 @@ import { createPost } from './publish';
 import { searchRecent } from './search';
 import { fetchHome } from './timelines';
 
-const MINUTE = 60_000;
 const x = accountOnNetwork();
 const inMinutes = (minutes) => String((x.time + minutes * MINUTE) / 1000);
 

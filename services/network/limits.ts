@@ -1,10 +1,10 @@
 import type { Failure } from '@/lib/failure';
 import { isBlockage } from '@/lib/failure/network';
+import { DAY, MINUTE } from '@/lib/time';
 import type { Limits } from '@/lib/usage/limits';
 
-const MINUTE_MS = 60_000;
-const WINDOW_MS = 15 * MINUTE_MS;
-const LONGEST_WAIT_MS = 24 * 60 * MINUTE_MS;
+const WINDOW_MS = 15 * MINUTE;
+const LONGEST_WAIT_MS = DAY;
 const ALLOWANCES = ['x-rate-limit', 'x-user-limit-24hour', 'x-app-limit-24hour'];
 
 export interface Outcome {
@@ -31,7 +31,7 @@ function renewalOf(outcome: Outcome): number {
 export function endOfPause(outcome: Outcome): number {
   const reset = renewalOf(outcome) || resetOf(outcome, 'x-rate-limit');
   // A reset that seems past means that this device's clock is fast.
-  if (reset) return reset > outcome.now ? reset : outcome.now + MINUTE_MS;
+  if (reset) return reset > outcome.now ? reset : outcome.now + MINUTE;
   const wait = Number(outcome.response.headers.get('retry-after')) * 1000;
   return outcome.now + (wait > 0 ? Math.min(wait, LONGEST_WAIT_MS) : WINDOW_MS);
 }

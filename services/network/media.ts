@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { maybe, wireId } from '@/lib/post/wire';
+import { MINUTE } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { receiptOf } from './receipt';
 import { request, type CallOptions } from './request';
 
-const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
 const USUAL_LIFE_SECONDS = 86_400;
 
 export interface Upload {

@@ -1,19 +1,10 @@
-import { chunk } from '@/lib/chunk';
 import { FailureError } from '@/lib/failure';
-import { parsePosts, type ParsedPosts } from '@/lib/post/parse';
+import { parsePosts } from '@/lib/post/parse';
 import type { Post } from '@/lib/post/types';
 import type { AccountContext } from '../context';
 import { fetchPage, POST_FIELDS, type PageOptions } from './pages';
-import { readAbsence } from './problems';
 import { request, type CallOptions } from './request';
 import { requireScope } from './scopes';
-
-const MOST_IDS = 100;
-
-export interface LookedUpPosts extends ParsedPosts {
-  /** Why each post that the network withheld is missing, by id. */
-  missing: Record<string, 'postDeleted' | 'postProtected'>;
-}
 
 /** Throws `postDeleted` or `postProtected`. */
 export async function fetchPost(
@@ -31,31 +22,6 @@ export async function fetchPost(
   const { posts, related } = parsePosts(reply, context.now());
   if (!posts[0]) throw new FailureError({ kind: 'unreadableReply' });
   return { post: posts[0], related };
-}
-
-export async function fetchPosts(
-  context: AccountContext,
-  ids: readonly string[],
-  options?: CallOptions,
-): Promise<LookedUpPosts> {
-  const found: LookedUpPosts = { posts: [], related: [], missing: {} };
-  for (const batch of chunk([...new Set(ids)], MOST_IDS)) {
-    const query = { ids: batch.join(), ...POST_FIELDS };
-    const reply = await request(
-      context,
-      { endpoint: 'posts', path: '/2/tweets', query, reads: 'postRead' },
-      options,
-    );
-    const { posts, related } = parsePosts(reply, context.now());
-    found.posts.push(...posts);
-    found.related.push(...related);
-    for (const problem of reply.errors) {
-      const id = problem.resource_id ?? '';
-      const hidden = readAbsence(problem, 'post') === 'postProtected';
-      if (batch.includes(id)) found.missing[id] = hidden ? 'postProtected' : 'postDeleted';
-    }
-  }
-  return found;
 }
 
 export function fetchQuotes(context: AccountContext, id: string, options?: PageOptions) {

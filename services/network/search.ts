@@ -1,3 +1,4 @@
+import type { Coordinates, Place } from '@/lib/compose/types';
 import { timeOfId } from '@/lib/post/ids';
 import { readEach, wirePost } from '@/lib/post/wire';
 import { SEARCH_REACH_MS } from '@/lib/search/reach';
@@ -31,18 +32,13 @@ export async function searchRecent(
   );
 }
 
-export interface Place {
-  id: string;
-  name: string;
-}
-
 /**
  * The network has no place search, so this reads the places of recent posts nearby, most used
  * first. Coordinates leave the device rounded to about a kilometre.
  */
 export async function fetchNearbyPlaces(
   context: AccountContext,
-  { lat, lon }: { lat: number; lon: number },
+  { lat, lon }: Coordinates,
   options?: CallOptions,
 ): Promise<Place[]> {
   const query = {

@@ -1,5 +1,6 @@
 import { listConversations } from '@/db/messages/read';
 import { conversationBetween } from '@/lib/messages/conversationId';
+import { DAY } from '@/lib/time';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { draftsOf, press, written } from '@/test/support/outbox';
 import { refreshMessages } from '../messages/refresh';
@@ -77,8 +78,8 @@ test('a Retry pressed just after the post was found sends nothing', async () => 
 });
 
 test('an older post with the same words is not taken for it, whatever the clock says', async () => {
-  const account = await x.open(undefined, { now: () => x.time - 3 * 86_400_000 });
-  x.network.addPost({ author: 'wren', text: 'Good morning', at: x.time - 2 * 86_400_000 });
+  const account = await x.open(undefined, { now: () => x.time - 3 * DAY });
+  x.network.addPost({ author: 'wren', text: 'Good morning', at: x.time - 2 * DAY });
   await refreshFeed(account, { feed: 'home' });
   loseRequest();
   const { unsent } = await press(account, written(account, 'Good morning'));

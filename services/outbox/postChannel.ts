@@ -1,7 +1,7 @@
 import { lastSentPostId, newestPostId, sentWithoutLocation } from '@/db/outbox/posts';
 import { cachePosts } from '@/db/posts';
 import type { Draft } from '@/lib/compose/types';
-import { failureOf } from '@/lib/failure';
+import { onFailure } from '@/lib/failure';
 import type { Post } from '@/lib/post/types';
 import type { AccountContext } from '../context';
 import { fetchPost } from '../network/posts';
@@ -43,10 +43,9 @@ export function postChannel(context: AccountContext, draft: Draft): Channel {
     newestId: newestPostId,
 
     send: (text, mediaIds) =>
-      publish(text, mediaIds, location?.place?.id).catch((error: unknown) => {
-        if (failureOf(error).kind !== 'placeRefused') throw error;
-        return publish(text, mediaIds);
-      }),
+      publish(text, mediaIds, location?.place?.id).catch(
+        onFailure('placeRefused', () => publish(text, mediaIds)),
+      ),
 
     async sentSince(afterId) {
       const own: Post[] = [];

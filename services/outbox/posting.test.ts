@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { findPost } from '@/db/posts';
 import { handOverAddress } from '@/lib/compose/draft';
+import { MINUTE } from '@/lib/time';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { draftsOf, press, written } from '@/test/support/outbox';
 import { discardDraft, enqueueDraft, openDraft, saveDraft } from './drafts';
@@ -38,7 +39,7 @@ test('offline, posts queue as drafts and then go out in order; unposted ones nev
   x.account.online.set(false);
   await saveDraft(x.account, written(x.account, 'only a thought'));
   const { unsent } = await post('first');
-  x.time -= 60_000;
+  x.time -= MINUTE;
   await post('second');
   expect(unsent).toMatchObject({ status: 'draft', queuedAt: expect.any(Number) });
   expect(x.network.calls()).toEqual([]);

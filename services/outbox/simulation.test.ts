@@ -1,6 +1,7 @@
 import { createRandom } from '@/dev/network/random';
 import { FailureError } from '@/lib/failure';
 import { conversationBetween } from '@/lib/messages/conversationId';
+import { MINUTE } from '@/lib/time';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { draftsOf, press, written } from '@/test/support/outbox';
 import { saveDraft } from './drafts';
@@ -76,7 +77,7 @@ test(`${SENDS} sends through lost requests, lost replies and crashes each arrive
   const meant = [];
   const unposted = [];
   for (let count = 0; count < SENDS; count++) {
-    x.time += 2 * 60_000;
+    x.time += 2 * MINUTE;
     phone.account.online.set(random.chance(0.9));
     if (random.chance(0.02)) {
       unposted.push(`Unposted ${count}`);
@@ -88,7 +89,7 @@ test(`${SENDS} sends through lost requests, lost replies and crashes each arrive
     await phone.risk((account) => press(account, draft));
     if (random.chance(0.2)) await retryAll(phone.risk);
   }
-  x.time += 15 * 60_000;
+  x.time += 15 * MINUTE;
   phone.account.online.set(true);
   await retryAll((act) => act(phone.account));
 

@@ -1,3 +1,4 @@
+import { MINUTE } from '@/lib/time';
 import { openTestAccount } from '@/test/support/account';
 import { matchBetweenRefreshes, refreshAll } from './refresh';
 import { refreshOnRequest, startRefreshing } from './worker';
@@ -7,7 +8,6 @@ jest.mock('./refresh', () => ({
   matchBetweenRefreshes: jest.fn(async () => {}),
 }));
 
-const MINUTE = 60_000;
 const runs = () =>
   refreshAll.mock.calls.map(([, { automatic }]) => (automatic ? 'timed' : 'asked'));
 const flick = (state) => [false, true].forEach(state.set);

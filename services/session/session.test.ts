@@ -1,6 +1,6 @@
+import { DAY } from '@/lib/time';
 import { serversForEachTest } from '@/test/support/device';
 
-const HOUR = 3_600_000;
 const servers = serversForEachTest();
 
 const askNetwork = (device, call?) => device.context().session.callNetwork('/2/users/me', call);
@@ -82,7 +82,7 @@ describe.each(['phone', 'web'])('on the %s', (client) => {
 
   test('a relaunch on the next day reaches the network and the backend at once', async () => {
     const device = await signedIn();
-    servers.ahead = 24 * HOUR;
+    servers.ahead = DAY;
     await device.launch();
     const replies = await Promise.all([askBackend(device), askNetwork(device), askBackend(device)]);
     expect(replies.map(({ status }) => status)).toEqual([200, 200, 200]);
@@ -91,7 +91,7 @@ describe.each(['phone', 'web'])('on the %s', (client) => {
 
   test('the backend stays reachable while the network is down', async () => {
     const device = await signedIn();
-    servers.ahead = 24 * HOUR;
+    servers.ahead = DAY;
     servers.network.fail('token', { status: 503 });
     expect((await askBackend(device)).status).toBe(200);
   });

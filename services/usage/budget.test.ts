@@ -1,4 +1,5 @@
 import { chargesSince } from '@/db/usage/charges';
+import { DAY } from '@/lib/time';
 import { billingDay } from '@/lib/usage/prices';
 import { summarize } from '@/lib/usage/summary';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
@@ -6,7 +7,6 @@ import { createPost } from '../network/publish';
 import { fetchHome } from '../network/timelines';
 import { mayRunAutomatically } from './budget';
 
-const DAY = 86_400_000;
 const x = accountOnNetwork();
 const usage = async () =>
   summarize(await x.account.db.read((reader) => chargesSince(reader, 0)), billingDay(x.time));

@@ -2,8 +2,6 @@ import { describeCollection } from '@/db/collections/read';
 import { BLANK_SETTINGS } from '@/lib/collections/rules';
 import { saveCollection } from '@/services/collections/save';
 
-export const DAY = 24 * 60 * 60_000;
-
 export const collect = (context, terms, { id, ...more } = {}) =>
   saveCollection(context, { id, settings: { ...BLANK_SETTINGS, name: 'Topic', terms, ...more } });
 

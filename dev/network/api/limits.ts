@@ -1,4 +1,4 @@
-import { MINUTE, SECOND } from '../time';
+import { MINUTE, SECOND } from '@/lib/time';
 import { plainProblem, Refusal } from './problems';
 
 export const LIMIT_WINDOW = 15 * MINUTE;

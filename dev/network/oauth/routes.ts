@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import * as z from 'zod';
+import { SECOND } from '@/lib/time';
 import { Refusal } from '../api/problems';
 import type { Query } from '../api/selection';
 import { HTML, noticePage } from '../pages/layout';
 import { signInPage } from '../pages/signIn';
 import { named } from '../routeNames';
-import { SECOND } from '../time';
 import type { User, World } from '../world/types';
 import { findUser, getUser } from '../world/users';
 import { CLIENT, dropTokens, issueTokens, newSecret, SCOPES } from './tokens';

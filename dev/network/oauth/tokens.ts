@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { DAY, HOUR, SECOND } from '../time';
+import { DAY, HOUR, SECOND } from '@/lib/time';
 import type { Token, User, World } from '../world/types';
 
 export const CLIENT = { id: 'stand-in-client', secret: 'stand-in-secret' };

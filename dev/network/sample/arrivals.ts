@@ -1,5 +1,5 @@
+import { MINUTE } from '@/lib/time';
 import { createRandom } from '../random';
-import { MINUTE } from '../time';
 import type { World } from '../world/types';
 import { FOLLOWED } from './people';
 import { publish } from './publish';

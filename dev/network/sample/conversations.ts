@@ -1,5 +1,5 @@
+import { HOUR, MINUTE } from '@/lib/time';
 import type { Scene } from '../pictures/scenes';
-import { HOUR, MINUTE } from '../time';
 import { addGroup, addMessage } from '../world/messages';
 import type { World } from '../world/types';
 import { photoOf } from './voice';

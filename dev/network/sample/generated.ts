@@ -1,5 +1,5 @@
+import { DAY, MINUTE } from '@/lib/time';
 import { createRandom, type Random } from '../random';
-import { DAY, MINUTE } from '../time';
 import { addUser, LOGINS } from '../world/logins';
 import { addMessage } from '../world/messages';
 import { addPost } from '../world/posts';

@@ -1,5 +1,5 @@
+import { DAY, HOUR } from '@/lib/time';
 import type { Random } from '../random';
-import { DAY, HOUR } from '../time';
 import { addPost } from '../world/posts';
 import type { Post, World } from '../world/types';
 import { HELD_BACK } from './arrivals';

@@ -1,5 +1,5 @@
+import { DAY, MINUTE } from '@/lib/time';
 import { createRandom, type Random } from '../random';
-import { DAY, MINUTE } from '../time';
 import { addUser, getLogins } from '../world/logins';
 import { addPlace, addPost, deletePost, editPost, type NewPost } from '../world/posts';
 import type { World } from '../world/types';

@@ -1,5 +1,5 @@
+import { HOUR } from '@/lib/time';
 import type { Random } from '../random';
-import { HOUR } from '../time';
 import { addPost, type NewPost } from '../world/posts';
 import type { World } from '../world/types';
 import { getUser } from '../world/users';

@@ -1,6 +1,6 @@
+import { DAY, HOUR, MINUTE } from '@/lib/time';
 import { timeOfId } from '../../../lib/post/ids';
 import { issueTokens } from '../oauth/tokens';
-import { DAY, HOUR, MINUTE } from '../time';
 import { createLogins, getLogins } from '../world/logins';
 import { emptyState } from '../world/state';
 import { fillSampleWorld } from '.';

@@ -1,4 +1,4 @@
-import { DAY } from '../time';
+import { DAY } from '@/lib/time';
 import { idOf } from './state';
 import type { User, UserRef, World } from './types';
 

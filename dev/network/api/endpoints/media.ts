@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import * as z from 'zod';
+import { DAY, SECOND } from '@/lib/time';
 import { timeOfId } from '../../../../lib/post/ids';
-import { DAY, SECOND } from '../../time';
 import { addMedia } from '../../world/media';
 import type { ApiCall, Endpoint } from '../endpoint';
 import { Id, invalid, validated } from '../problems';

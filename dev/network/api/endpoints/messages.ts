@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { DAY } from '../../time';
+import { DAY } from '@/lib/time';
 import { addGroup, addMessage, pairId, type NewMessage } from '../../world/messages';
 import { newestFirst } from '../../world/posts';
 import type { ApiCall, Endpoint } from '../endpoint';

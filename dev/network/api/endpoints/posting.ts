@@ -1,6 +1,6 @@
 import twitter from 'twitter-text';
 import * as z from 'zod';
-import { DAY } from '../../time';
+import { DAY } from '@/lib/time';
 import { addPost, deletePost, getPost, listPosts } from '../../world/posts';
 import { mentions, POST_LIMIT, weigh } from '../../world/text';
 import type { Post } from '../../world/types';

@@ -1,5 +1,6 @@
+import { DAY } from '@/lib/time';
 import { idAtTime, timeOfId } from '../../../../lib/post/ids';
-import { DAY, isoTime } from '../../time';
+import { isoTime } from '../../time';
 import { listPosts } from '../../world/posts';
 import type { ApiCall, Endpoint } from '../endpoint';
 import { checkId, PAGING, timelineReply, WINDOW } from '../paging';

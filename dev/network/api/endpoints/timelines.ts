@@ -1,4 +1,4 @@
-import { DAY } from '../../time';
+import { DAY } from '@/lib/time';
 import { listPosts } from '../../world/posts';
 import { mentions } from '../../world/text';
 import type { Post, User } from '../../world/types';

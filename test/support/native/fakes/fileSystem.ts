@@ -1,6 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 
-// Expo's own mock is a file system in memory. This adds downloads, and what can befall a phone's.
+// Expo's own mock is a file system in memory. This adds what can befall a phone's.
 
 let documents;
 let full;
@@ -12,13 +12,6 @@ Object.defineProperty(Paths, 'document', { get: () => new Directory(documents.ur
 File.prototype.write = function (...content) {
   if (full) throw new Error('write failed: ENOSPC (No space left on device)');
   return write.apply(this, content);
-};
-
-File.downloadFileAsync = async (url, file) => {
-  const reply = await fetch(url);
-  if (!reply.ok) throw new Error(`Unable to download a file: response has status ${reply.status}`);
-  file.write(await reply.bytes());
-  return file;
 };
 
 beforeEach(() => {

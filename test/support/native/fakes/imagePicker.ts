@@ -32,5 +32,4 @@ export async function launchCameraAsync() {
   return launchImageLibraryAsync();
 }
 
-export const getCameraPermissionsAsync = cameraPermission.get;
 export const requestCameraPermissionsAsync = cameraPermission.request;

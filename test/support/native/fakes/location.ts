@@ -9,7 +9,6 @@ beforeEach(() => {
 });
 
 export const Accuracy = { Lowest: 1, Low: 2, Balanced: 3, High: 4, Highest: 5 };
-export const getForegroundPermissionsAsync = locationPermission.get;
 export const requestForegroundPermissionsAsync = locationPermission.request;
 
 export async function getCurrentPositionAsync() {

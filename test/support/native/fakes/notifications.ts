@@ -34,7 +34,6 @@ export const AndroidImportance = { MIN: 3, LOW: 4, DEFAULT: 5, HIGH: 6, MAX: 7 }
 export const getPermissionsAsync = notificationPermission.get;
 export const requestPermissionsAsync = notificationPermission.request;
 export const setNotificationChannelAsync = async (id, channel) => ({ id, ...channel });
-export const setNotificationHandler = () => {};
 export const addNotificationResponseReceivedListener = taps.addListener;
 export const getLastNotificationResponse = () => lastTap;
 export const clearLastNotificationResponse = () => void (lastTap = null);

@@ -1,7 +1,4 @@
-export const AFTER_FIRST_UNLOCK = 0;
 export const AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY = 1;
-export const WHEN_UNLOCKED = 5;
-export const WHEN_UNLOCKED_THIS_DEVICE_ONLY = 6;
 
 /** `items` maps keys to `{ value, options }`. While `locked`, every call throws. */
 export const keychain = { items: new Map(), locked: false };

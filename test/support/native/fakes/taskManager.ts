@@ -9,6 +9,3 @@ export function defineTask(name, task) {
   definedTasks.set(name, task);
   onKill(() => definedTasks.delete(name));
 }
-
-export const isTaskDefined = (name) => definedTasks.has(name);
-export const isTaskRegisteredAsync = async (name) => registeredTasks.has(name);
