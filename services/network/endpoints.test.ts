@@ -141,3 +141,13 @@ test('a scope that was not granted costs no call', async () => {
   expect(x.network.calls()).toEqual([]);
   expect(texts(await fetchBookmarks(x.account))).toEqual(['Kept']);
 });
+
+test('an empty page in the middle of a timeline is read past', async () => {
+  x.network.addPosts(2, (n) => ({ author: 'ada', text: `Post ${n}` }));
+  const [newest, oldest] = (await fetchHome(x.account)).posts;
+  const { posts, nextToken } = await fetchHome(x.account, { limit: 1 });
+  expect(posts).toEqual([newest]);
+  const body = { meta: { result_count: 0, next_token: nextToken } };
+  x.network.fail('home', { status: 200, body, times: 1 });
+  expect((await fetchHome(x.account)).posts).toEqual([oldest]);
+});

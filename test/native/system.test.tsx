@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
 import { createObservable } from '@/lib/observable';
 import { send } from '@/services/session/send';
 import { goOffline, renderApp } from '../support/native';
@@ -62,3 +64,19 @@ test('Acceptance 1: a reinstall starts at Welcome, although iOS keeps the keycha
   expect(await screen.findByRole('button', { name: 'Connect account' })).toBeOnTheScreen();
   expect(keychain.items.has('account')).toBe(false);
 });
+
+test.each(['signOut', 'deleteLocalData'])(
+  '%s leaves no picture or export in a cache',
+  async (leave) => {
+    const cleared = ['clearDiskCache', 'clearMemoryCache'].map((name) =>
+      jest.spyOn(Image, name).mockClear().mockResolvedValue(true),
+    );
+    const app = await renderApp();
+    await app.signIn();
+    const left = ['ImagePicker', 'export'].map((folder) => new File(Paths.cache, folder, 'file'));
+    left.forEach((file) => file.create({ intermediates: true }));
+    await require('@/runtime').accounts[leave]();
+    expect(left.map((file) => file.exists)).toEqual([false, false]);
+    cleared.forEach((clear) => expect(clear).toHaveBeenCalledTimes(1));
+  },
+);
