@@ -35,7 +35,7 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
   const ids = [...new Set([...annotations.map(({ id }) => id), ...editing])];
 
   function showAddition() {
-    if (adding.current) page.current?.scrollToEnd();
+    if (adding.current) page.current?.scrollToEnd({ animated: false });
     adding.current = false;
   }
 

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useGo } from '@/hooks/useGo';
 import type { DiaryView } from '@/lib/diary/types';
+import { useSyncProgressQuery } from '@/store/sync';
 import { EmptyState } from '../ui/EmptyState';
+import { Loading } from '../ui/Loaded';
 
 const ICONS = {
   all: 'bookmark',
@@ -16,6 +18,9 @@ export function NoEntries({ filter, query, onShowAll }: DiaryView & { onShowAll:
   const { t } = useTranslation();
   const go = useGo();
   const cause = query ? 'search' : filter.kind;
+  const fetching = useSyncProgressQuery().data != null;
+  if (fetching && cause === 'all') return <Loading className="" />;
+
   const widen =
     query && filter.kind !== 'all'
       ? { label: t('diary.empty.searchAll'), onPress: onShowAll }

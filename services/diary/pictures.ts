@@ -9,6 +9,7 @@ import {
 import { LARGEST_IMAGE } from '@/lib/diary/snapshot';
 import { pictureUrl } from '@/lib/post/pictures';
 import type { AccountContext } from '../context';
+import { wholeReply } from '../session/wholeReply';
 
 const AT_ONCE = 6;
 const REMOVED_AT_ONCE = 25;
@@ -20,10 +21,12 @@ async function download(context: AccountContext, { sourceUrl, size }: Image, sig
   const { origin } = new URL(context.session.config().mediaUrl);
   if (!sourceUrl?.startsWith(`${origin}/`)) return 'refused';
   try {
-    const response = await fetch(pictureUrl(sourceUrl, size), {
+    const patience = AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]);
+    const reply = await fetch(pictureUrl(sourceUrl, size), {
       credentials: 'omit',
-      signal: AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]),
+      signal: patience,
     });
+    const response = await wholeReply(reply, patience);
     const bytes = new Uint8Array(await response.arrayBuffer());
     // A hotel's sign-in page answers 200 too.
     const isPicture = response.ok && response.headers.get('content-type')?.startsWith('image/');

@@ -62,6 +62,11 @@ test('Case (Images): a picture archived offline is copied on reconnect', async (
 });
 
 test.each([
+  [
+    'half a picture',
+    async () =>
+      new Response('ha', { headers: { 'content-type': 'image/jpeg', 'content-length': '4' } }),
+  ],
   ['a dropped connection', () => Promise.reject(new TypeError('Network request failed'))],
   [
     'a sign-in page',

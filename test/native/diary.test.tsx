@@ -57,7 +57,9 @@ test('Acceptance 1, 2 and 3: a post is kept and annotated, and shows after a rel
   await type('Note', 'And a half-writ');
   await waitFor(async () => {
     const { openEntry } = require('@/services/diary/entry');
-    expect((await openEntry(app.context(), post.id)).entry.drafts).toHaveLength(1);
+    const { entry } = await openEntry(app.context(), post.id);
+    expect(entry.drafts).toHaveLength(1);
+    expect(entry.post.author.avatarUrl).toMatch(/^file:/);
   });
 
   goOffline();
