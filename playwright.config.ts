@@ -1,7 +1,9 @@
 import { defineConfig } from '@playwright/test';
 import { findChromium } from './scripts/chromium';
 
-export default defineConfig({
+const SCREENS = { testDir: 'test/screens', testMatch: '*.screens.ts', timeout: 600_000 };
+
+export default defineConfig<{ audit: 'ltr' | 'rtl' }>({
   globalSetup: './test/support/browser/prepare.ts',
   fullyParallel: true,
   workers: 2,
@@ -24,6 +26,8 @@ export default defineConfig({
   },
   projects: [
     { name: 'browser', testDir: 'test/browser', testMatch: '*.spec.ts' },
-    { name: 'screens', testDir: 'test/screens', testMatch: '*.screens.ts', timeout: 300_000 },
+    { name: 'screens', ...SCREENS },
+    { name: 'audit', ...SCREENS, use: { audit: 'ltr' } },
+    { name: 'audit-rtl', ...SCREENS, use: { audit: 'rtl', locale: 'ar-MA' } },
   ],
 });

@@ -30,14 +30,15 @@ export function useGo() {
   const pane = use(Pane);
   return useMemo(() => {
     function go(...[name, params]: Destination) {
-      // A choice in a list takes the place of the detail beside it.
-      const stacked = (root?.getRootState()?.index ?? 0) > 0;
-      if (stacked && (pane === 'list' || isTab(name))) root?.dispatch(StackActions.popToTop());
-      root?.dispatch(
-        isTab(name)
-          ? CommonActions.navigate('Tabs', { screen: name })
-          : StackActions.push(name, params),
-      );
+      // Each way is one action, so that a screen that asks before it closes holds back all of it.
+      const stack = root?.getRootState();
+      if (isTab(name)) root?.dispatch(StackActions.popTo('Tabs', { screen: name }));
+      else if (pane === 'detail' || !stack?.index) root?.dispatch(StackActions.push(name, params));
+      else {
+        // A choice in a list takes the place of the details beside it.
+        const routes = [...stack.routes.slice(0, 1), { name, params }];
+        root?.dispatch(CommonActions.reset({ ...stack, routes, index: 1 }));
+      }
     }
     return Object.assign(go, {
       replace: (...[name, params]: Destination) =>

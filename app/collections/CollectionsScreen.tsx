@@ -31,6 +31,7 @@ export default function CollectionsScreen() {
         />
       }
     >
+      <MainButton icon="add" label={t('collections.new')} onPress={() => go('CollectionEditor')} />
       <Loaded query={query}>
         {(collections) =>
           collections.length === 0 ? (
@@ -54,7 +55,6 @@ export default function CollectionsScreen() {
           )
         }
       </Loaded>
-      <MainButton icon="add" label={t('collections.new')} onPress={() => go('CollectionEditor')} />
     </Screen>
   );
 }

@@ -73,6 +73,13 @@ export default function MessagesScreen() {
     >
       <FailedSends />
       {failure && shown > 0 && <InboxFailure failure={failure} onRetry={refresh} />}
+      {hasAccess && (
+        <MainButton
+          icon="add"
+          label={t('messages.new.title')}
+          onPress={() => go('NewConversation')}
+        />
+      )}
       {hasAccess || shown > 0 ? (
         <Loaded query={query}>
           {(conversations) => (
@@ -92,13 +99,6 @@ export default function MessagesScreen() {
         </Loaded>
       ) : (
         <NoAccess />
-      )}
-      {hasAccess && (
-        <MainButton
-          icon="add"
-          label={t('messages.new.title')}
-          onPress={() => go('NewConversation')}
-        />
       )}
     </Screen>
   );

@@ -2,19 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { LockRow } from '@/components/lock/LockRow';
 import { AccountRows } from '@/components/session/AccountRows';
 import { AccountCard } from '@/components/settings/AccountCard';
+import { ScreenRow } from '@/components/settings/ScreenRow';
 import { SyncRows } from '@/components/sync/SyncRows';
 import { Body } from '@/components/ui/Body';
-import { Row } from '@/components/ui/Row';
 import { Screen } from '@/components/ui/Screen';
 import { Section } from '@/components/ui/Section';
 import { UsageRow } from '@/components/usage/UsageRow';
-import { useGo } from '@/hooks/useGo';
 import { useWide } from '@/hooks/useLayout';
 import { usePreferences } from '@/hooks/usePreferences';
 
 export default function SettingsScreen() {
   const { t } = useTranslation();
-  const go = useGo();
   const [{ backgroundRefresh }] = usePreferences();
   return (
     <Screen
@@ -28,32 +26,32 @@ export default function SettingsScreen() {
           <SyncRows />
         </Section>
         <Section title={t('settings.sections.diary')}>
-          <Row
+          <ScreenRow
             icon="archive"
             label={t('settings.transfer.label')}
             hint={t('settings.transfer.hint')}
-            onPress={() => go('Transfer')}
+            screen="Transfer"
           />
           <LockRow />
         </Section>
         <Section title={t('settings.sections.reading')}>
-          <Row
+          <ScreenRow
             icon="color-palette"
             label={t('settings.appearance.title')}
             hint={t('settings.appearance.hint')}
-            onPress={() => go('Appearance')}
+            screen="Appearance"
           />
-          <Row
+          <ScreenRow
             icon="time"
             label={t('settings.background.label')}
             hint={t(backgroundRefresh ? 'settings.background.on' : 'settings.background.off')}
-            onPress={() => go('BackgroundRefresh')}
+            screen="BackgroundRefresh"
           />
-          <Row
+          <ScreenRow
             icon="library"
             label={t('settings.readLater.label')}
             hint={t('settings.readLater.hint')}
-            onPress={() => go('ReadLater')}
+            screen="ReadLater"
           />
           <UsageRow />
         </Section>

@@ -26,6 +26,7 @@ export function CollectionCard({ collection }: { collection: CollectionSummary }
       <Tap
         label={null}
         testID="collection"
+        aria-current={open}
         onPress={() => go('Collection', { id })}
         className={`-m-px gap-3 rounded-panel border p-4 ${open ? 'border-accent' : 'border-transparent'}`}
       >

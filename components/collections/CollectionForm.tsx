@@ -1,6 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import { useGo } from '@/hooks/useGo';
 import { MOST_TERMS, problemsWith } from '@/lib/collections/rules';
 import type { CollectionSettings } from '@/lib/collections/types';
@@ -15,7 +16,6 @@ import { Screen } from '../ui/Screen';
 import { Choice } from './Choice';
 import { MatchPreview } from './MatchPreview';
 import { TermsField, type TermsFieldHandle } from './TermsField';
-import { useDiscardQuestion } from './useDiscardQuestion';
 
 const TYPES = ['smart', 'manual'] as const;
 const MODES = ['any', 'all'] as const;
@@ -60,8 +60,8 @@ export function CollectionForm({ id, initial }: { id?: string; initial: Collecti
 
   return (
     <Screen
-      title={t(id ? 'common.edit' : 'collections.editor.newTitle')}
-      subtitle={t('collections.detail.title')}
+      title={t('collections.detail.title')}
+      subtitle={t(id ? 'collections.editor.editSubtitle' : 'collections.editor.newSubtitle')}
       leading="close"
       actions={<Button compact label={t('common.save')} busy={isLoading} onPress={submit} />}
     >

@@ -38,7 +38,7 @@ export function RuleCard({ collection }: { collection: CollectionSummary }) {
         ))}
       </View>
       <View className="flex-row flex-wrap items-center gap-3">
-        <View className="min-w-28 flex-1">
+        <View className="max-w-full grow">
           <Text variant="label">
             {t(`collections.detail.${searchNetwork ? 'fromNetwork' : 'fromTimeline'}`)}
           </Text>

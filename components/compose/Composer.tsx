@@ -6,7 +6,7 @@ import { useDraftEditor } from '@/hooks/useDraftEditor';
 import { usePosting } from '@/hooks/usePosting';
 import { usePostLocation } from '@/hooks/usePostLocation';
 import { charactersLeft } from '@/lib/compose/counter';
-import { isBlank } from '@/lib/compose/text';
+import { isBlank, outgoingText } from '@/lib/compose/text';
 import { MOST_PHOTOS, type DraftContent } from '@/lib/compose/types';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
@@ -47,7 +47,7 @@ export function Composer({ initial }: { initial: DraftContent }) {
           compact
           label={t('compose.post')}
           busy={busy}
-          disabled={blank || left < 0 || picking || finding}
+          disabled={outgoingText(text) === '' || left < 0 || picking || finding}
           onPress={post}
         />
       }

@@ -19,7 +19,7 @@ export function Counter({ left }: { left: number }) {
       aria-label={t(key, { count: Math.abs(left) })}
       className={`me-1 ms-auto min-w-14 items-center rounded-control px-3 py-2 ${TINTS[tint]}`}
     >
-      <Text variant="label" tone={tint} className="tabular-nums">
+      <Text variant="label" tone={tint} className="web:tabular-nums">
         {left}
       </Text>
     </View>

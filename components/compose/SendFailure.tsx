@@ -24,11 +24,19 @@ export function SendFailure({ draft, onRetry, children, className = '' }: Props)
         {describeFailure(draft.failure)}
       </Text>
       <View className="flex-row flex-wrap gap-2">
-        {onX && <Button compact className="grow" variant="inverse" icon="open-outline" {...onX} />}
+        {onX && (
+          <Button
+            compact
+            className={children ? 'w-full' : 'grow'}
+            variant="inverse"
+            icon="open-outline"
+            {...onX}
+          />
+        )}
         <Button
           compact
           className="grow"
-          variant={onX ? 'danger' : 'inverse'}
+          variant={onX ? 'onTint' : 'inverse'}
           label={t('common.retry')}
           onPress={onRetry ?? (() => retry(draft))}
         />

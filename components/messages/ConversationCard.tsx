@@ -50,6 +50,7 @@ export function ConversationCard({ conversation }: { conversation: Conversation 
   return (
     <Tap
       testID="conversation"
+      aria-current={open}
       label={t('messages.summary', { ...summary, count: unreadCount })}
       onPress={() => go('Conversation', { id })}
       className={`mb-2 flex-row items-center gap-3.5 rounded-panel border bg-card py-3.5 pe-5 ps-4 ${open ? 'border-accent' : 'border-line'}`}

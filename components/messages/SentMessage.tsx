@@ -68,7 +68,7 @@ export function SentMessage({ row }: { row: MessageRow }) {
           <Bubble text={message.text} entities={message.entities} own={own} />
           {endsTurn && (
             <Text variant="micro" tone="muted" className="px-2">
-              {formatTime(message.createdAt, 'clock')}
+              {formatTime(message.createdAt, 'time')}
             </Text>
           )}
         </View>

@@ -31,7 +31,7 @@ export function UnsentMessage({ draft, onUnqueued }: { draft: Draft; onUnqueued:
           <Button
             compact
             className="grow"
-            variant="danger"
+            variant="onTint"
             label={t('common.edit')}
             onPress={() => void unqueue(draft).then(onUnqueued)}
           />

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Chip } from '@/components/ui/Chip';
 import { Field } from '@/components/ui/Field';
 import { Section } from '@/components/ui/Section';
+import { useDiscardQuestion } from '@/hooks/useDiscardQuestion';
 import type { Failure } from '@/lib/failure';
 import { describeFailure } from '@/locales/failures';
 import type { ConnectRequest, ReadLaterKind } from '@/protocol/readLater';
@@ -40,6 +41,7 @@ export function ConnectForm({
   const [form, setForm] = useState(BLANK);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+  useDiscardQuestion(form.address !== '' || form.token !== '');
   const isOther = form.kind === 'other';
   const invalid = failure?.kind === 'serviceFormInvalid' ? failure.fields : null;
   const blamed = failure && BLAMED[failure.kind];

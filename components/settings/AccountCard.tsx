@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
+import { useOpenBeside } from '@/hooks/usePanes';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -12,12 +13,14 @@ export function AccountCard() {
   const { t } = useTranslation();
   const go = useGo();
   const { handle, name, avatarUrl } = useAccount().user;
+  const open = useOpenBeside('Profile')?.handle === handle;
   return (
     <Card>
       <Tap
         label={t('settings.profile')}
         onPress={() => go('Profile', { handle })}
-        className="flex-row items-center gap-3.5 rounded-panel p-4"
+        aria-current={open}
+        className={`-m-px flex-row items-center gap-3.5 rounded-panel border p-4 ${open ? 'border-accent' : 'border-transparent'}`}
       >
         <Avatar uri={avatarUrl} />
         <View className="flex-1 items-start">

@@ -9,6 +9,7 @@ const VARIANTS = {
   primary: { ground: 'bg-accent-solid', tone: 'onAccent', spinner: 'on-accent' },
   soft: { ground: 'bg-accent-soft', tone: 'accent', spinner: 'accent-ink' },
   quiet: { ground: 'bg-control', tone: 'ink', spinner: 'ink' },
+  onTint: { ground: 'bg-card', tone: 'ink', spinner: 'ink' },
   inverse: { ground: 'bg-inverse', tone: 'onInverse', spinner: 'on-inverse' },
   danger: { ground: 'bg-danger-soft', tone: 'danger', spinner: 'danger' },
 } as const;

@@ -10,13 +10,13 @@ interface Props {
   onPress: () => void;
 }
 
-/** A screen's floating main action. */
+/** A screen's floating main action. Put it before the list, which a keyboard may never get past. */
 export function MainButton({ icon, ...rest }: Props) {
   return (
     <Tap
       {...rest}
       haptic="medium"
-      className="absolute end-5 size-16 items-center justify-center rounded-card bg-accent"
+      className="absolute end-5 z-10 size-16 items-center justify-center rounded-card bg-accent-solid"
       style={{ ...glowOf(useColors()), bottom: useBottomInset() + 16 }}
     >
       <Icon name={icon} size={30} tone="onAccent" />

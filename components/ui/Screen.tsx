@@ -4,11 +4,12 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReturnToWelcome, useOnline } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
-import { Pane } from '@/hooks/useLayout';
+import { Pane, useWide } from '@/hooks/useLayout';
 import { Banner } from './Banner';
 import { Glass } from './Glass';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useScreenFocus } from './useScreenFocus';
 
 interface Props extends PropsWithChildren {
   title: string;
@@ -39,15 +40,17 @@ function ConnectionStrip() {
   );
 }
 
-/** Every screen's frame: the header, then the "Offline" strip when it applies. */
+/** Every screen's frame: the header, then the "Offline" strip, which a tablet shows once. */
 export function Screen({ title, subtitle, leading, actions, children }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const pane = use(Pane);
   const { top } = useSafeAreaInsets();
+  const wide = useWide();
+  const heading = useScreenFocus(pane === 'detail');
   const exit = leading ?? (pane === 'detail' ? 'back' : 'none');
   return (
-    <View className="flex-1 bg-page">
+    <View className="screen flex-1 bg-page">
       <View className="border-b border-line" style={{ paddingTop: top }}>
         <Glass className="bg-page opacity-90" />
         <View className="min-h-[68px] flex-row items-center gap-1 px-3 py-2">
@@ -58,7 +61,7 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
               onPress={go.back}
             />
           )}
-          <View className="flex-1 items-start ps-2">
+          <View ref={heading} tabIndex={-1} className="flex-1 items-start ps-2">
             <Text
               role="heading"
               variant="title"
@@ -69,7 +72,7 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
               {title}
             </Text>
             {subtitle ? (
-              <Text variant="overline" tone="muted" numberOfLines={1}>
+              <Text variant="overline" tone="muted" numberOfLines={1} maxFontSizeMultiplier={1.3}>
                 {subtitle}
               </Text>
             ) : null}
@@ -77,7 +80,7 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
           {actions}
         </View>
       </View>
-      <ConnectionStrip />
+      {(pane === 'list' || !wide) && <ConnectionStrip />}
       <View className="flex-1">{children}</View>
     </View>
   );

@@ -36,9 +36,40 @@
   -webkit-box-orient: vertical;
 }
 
+/* The navigator hides a tab from screen readers, but leaves it in the way of the Tab key. */
+[aria-hidden='true'] .screen {
+  visibility: hidden;
+}
+
 :focus-visible {
   outline: 2px solid var(--accent-ink);
   outline-offset: -2px;
+}
+
+.words:focus-visible {
+  outline-offset: 1px;
+}
+
+[tabindex='-1']:focus-visible {
+  outline: none;
+}
+
+/* A second ring, drawn over the content, shows on a picture and on the accent itself. */
+.box:focus-visible::after {
+  content: '';
+  position: absolute;
+  inset: 0;
+  border-radius: inherit;
+  box-shadow:
+    inset 0 0 0 2px var(--accent-ink),
+    inset 0 0 0 4px var(--card);
+  pointer-events: none;
+}
+
+/* Tailwind's own grey is too pale, and would colour an empty field's caret too. */
+:root :placeholder-shown,
+:root ::placeholder {
+  color: var(--muted);
 }
 
 /* A field shows its focus by its caret and its frame. */

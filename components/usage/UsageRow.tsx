@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { Row } from '@/components/ui/Row';
-import { useGo } from '@/hooks/useGo';
+import { ScreenRow } from '../settings/ScreenRow';
 import { useUsage } from '@/hooks/useUsage';
 import { formatDollars } from '@/lib/usage/dollars';
 
 /** The line in Settings: today's estimate and the budget. */
 export function UsageRow() {
   const { t } = useTranslation();
-  const go = useGo();
   const { query, budget } = useUsage();
   const hint =
     query.data &&
@@ -15,7 +13,5 @@ export function UsageRow() {
       spent: formatDollars(query.data.total),
       budget: budget === null ? t('network.usage.unlimited') : formatDollars(budget),
     });
-  return (
-    <Row icon="wallet" label={t('network.usage.row')} hint={hint} onPress={() => go('Usage')} />
-  );
+  return <ScreenRow icon="wallet" label={t('network.usage.row')} hint={hint} screen="Usage" />;
 }

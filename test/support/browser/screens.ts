@@ -1,6 +1,8 @@
 import path from 'node:path';
 import sharp from 'sharp';
+import { auditScreen } from './audit';
 import { test as base } from './fixtures';
+import { settle } from './settle';
 
 export { expect } from '@playwright/test';
 export * from './actions';
@@ -8,24 +10,6 @@ export * from './actions';
 const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1112, height: 844 } };
 const SCHEMES = ['light', 'dark'];
 const GAP = 12;
-
-/** Runs in the page, until its pictures have loaded and its animations have ended. */
-async function settle() {
-  const pause = (ms) => new Promise((resolve) => setTimeout(resolve, ms));
-  // A list measures its rows over several frames after a resize.
-  for (let frame = 0; frame < 8; frame++) await new Promise(requestAnimationFrame);
-  const isSeen = (image) =>
-    image.checkVisibility() && image.getBoundingClientRect().top < innerHeight;
-  const pictures = [...document.images].filter(isSeen).map((image) => image.decode());
-  const animations = document
-    .getAnimations()
-    .filter(({ effect }) => effect.getTiming().iterations !== Infinity)
-    .map(({ finished }) => finished);
-  await Promise.race([
-    Promise.allSettled([document.fonts.ready, ...pictures, ...animations]),
-    pause(3000),
-  ]);
-}
 
 /** One picture of them all, with a row for each colour scheme. */
 function joinIntoSheet(shots, sizes) {
@@ -41,39 +25,36 @@ function joinIntoSheet(shots, sizes) {
   );
 }
 
+async function pictureScreen(page, area, name) {
+  const shots = [];
+  for (const [device, size] of Object.entries(SIZES)) {
+    await page.setViewportSize(size);
+    for (const colorScheme of SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await settle(page);
+      const file = `screens/${area}/${name}.${device}.${colorScheme}.png`;
+      const shot = await page.screenshot({ path: file });
+      shots.push(await sharp(shot).resize(size).toBuffer());
+    }
+  }
+  await joinIntoSheet(shots, Object.values(SIZES)).toFile(`screens/${area}.${name}.png`);
+}
+
 export const test = base.extend({
   networkOptions: [{ world: 'sample', arrivals: false }, { option: true }],
-  sizes: [SIZES, { option: true }],
-  /** A project that sets `{ check(page, label) }` has each view checked instead of pictured. */
+  /** A project that sets `ltr` or `rtl` has each screen audited instead of pictured. */
   audit: [null, { option: true }],
 
   /** Shows the page as it stands at each size, light and dark, and saves the pictures. */
-  async shoot({ page, sizes, audit }, use, { file }) {
+  async shoot({ page, audit }, use, { file }) {
     const area = path.basename(file, '.screens.ts');
-
-    async function picture(label, size) {
-      const shot = await page.screenshot({ path: `screens/${area}/${label}.png` });
-      return sharp(shot).resize(size).toBuffer();
-    }
-
     await use(async (name) => {
       const before = page.viewportSize();
-      const shots = [];
-      for (const [device, size] of Object.entries(sizes)) {
-        await page.setViewportSize(size);
-        for (const colorScheme of SCHEMES) {
-          await page.emulateMedia({ colorScheme });
-          await page.evaluate(settle);
-          const label = `${name}.${device}.${colorScheme}`;
-          if (audit) await audit.check(page, `${area}/${label}`);
-          else shots.push(await picture(label, size));
-        }
-      }
-      if (!audit)
-        await joinIntoSheet(shots, Object.values(sizes)).toFile(`screens/${area}.${name}.png`);
+      if (audit) await auditScreen(page, `${area}.${name}`, audit);
+      else await pictureScreen(page, area, name);
       await page.setViewportSize(before);
       await page.emulateMedia({ colorScheme: 'light' });
-      await page.evaluate(settle);
+      await settle(page);
     });
   },
 });

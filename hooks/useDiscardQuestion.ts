@@ -9,7 +9,7 @@ export function useDiscardQuestion(changed: boolean) {
   const navigation = useNavigation();
   const saved = useRef(false);
   usePreventRemove(changed, async ({ data }) => {
-    const question = t('collections.editor.discard', { returnObjects: true });
+    const question = t('common.discard', { returnObjects: true });
     if (saved.current || (await confirm(question))) navigation.dispatch(data.action);
   });
   return () => {

@@ -1,0 +1,5 @@
+import { useRef } from 'react';
+import type { View } from 'react-native';
+
+/** A phone moves the focus between screens by itself. */
+export const useScreenFocus = (_opened: boolean) => useRef<View>(null);
