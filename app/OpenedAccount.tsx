@@ -19,6 +19,11 @@ function ViewerHost() {
 
 export function OpenedAccount({ context, store }: { context: AccountContext; store: Store }) {
   useLayoutEffect(() => followDatabase(store, context.db), [store, context]);
+  // What one account left open must not show to the next.
+  useEffect(
+    () => () => [overlays.viewer, overlays.menu].forEach((overlay) => overlay.set(null)),
+    [],
+  );
   useEffect(() => {
     const timer = setTimeout(() => startAccountWork(context), FIRST_SCREEN_MS);
     return () => clearTimeout(timer);

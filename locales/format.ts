@@ -1,6 +1,5 @@
+import { MINUTE } from '@/lib/time';
 import { formatNumber, i18n, type DateFormat } from './i18n';
-
-const MINUTE = 60_000;
 
 export const formatTime = (time: number, format: DateFormat) =>
   i18n.t(`common.formats.${format}`, { time });

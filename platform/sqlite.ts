@@ -1,10 +1,12 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { Connection, SqlValue } from '@/db/connection';
+import { TUNING } from './sqliteTuning';
 
 const MOST_PREPARED = 100;
 
 export async function openConnection(name: string): Promise<Connection> {
   const database = await openDatabaseAsync(name);
+  await database.execAsync(TUNING);
   // Each call crosses to another thread, so statements stay prepared, least recently used first.
   const prepared = new Map<string, SQLiteStatement>();
 

@@ -4,7 +4,8 @@ export interface Route<Params> {
   /** The screen's link. Its parameters reach the screen as props. */
   path: string;
   load: () => Promise<{ default: ComponentType<Params & object> }>;
-  presentation?: 'modal' | 'fullScreenModal';
+  /** Slides up over everything, rather than in from the side. */
+  presentation?: 'fullScreenModal';
 }
 
 export type Routes<List> = {

@@ -76,13 +76,13 @@ export default function TimelineScreen() {
         <IconButton icon="search" label={t('timeline.search')} onPress={() => go('Search')} />
       </View>
       <FilterBar onPress={() => setFiltering(true)} />
+      <MainButton icon="add" label={t('timeline.compose')} onPress={() => go('Compose')} />
       <FeedPane
         key={feed}
         feed={feed}
         refresh={refresh}
         onChangeFilters={() => setFiltering(true)}
       />
-      <MainButton icon="add" label={t('timeline.compose')} onPress={() => go('Compose')} />
       {filtering && <FiltersSheet onClose={() => setFiltering(false)} />}
     </Screen>
   );

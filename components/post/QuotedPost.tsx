@@ -23,7 +23,7 @@ export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
     >
       {quoted ? (
         <>
-          <Box className="flex-row items-center gap-1.5">
+          <Box className="flex-row flex-wrap items-center gap-x-1.5">
             <Avatar uri={quoted.author.avatarUrl} size="tiny" />
             <Text variant="label" numberOfLines={1} className="shrink">
               {quoted.author.name}

@@ -30,11 +30,7 @@ async function fetchRange(
   range: Partial<IdRange>,
 ) {
   const fetchPage = feed === 'home' ? fetchHome : fetchMentions;
-  let page = await fetchPage(context, { ...options, ...range });
-  // A page can be empty without being the last.
-  while (!page.oldestId && page.nextToken) {
-    page = await fetchPage(context, { ...options, ...range, pageToken: page.nextToken });
-  }
+  const page = await fetchPage(context, { ...options, ...range });
   const { posts, related } = page;
   return {
     ...page,

@@ -120,17 +120,17 @@ test('a like, an archive and a read mark each re-render one card', async () => {
     () => fireEvent.press(button(9, 'Like')),
     () => button(9, 'Unlike'),
   );
-  await expectOnly(
-    8,
-    () => swipe(posts[7].id, 'right'),
-    () => button(8, /Archived/),
-  );
   expect(isUnread(1)).toBe(true);
   const reading = require('@/services/timeline/reading').readingOf(app.context()).home;
   await expectOnly(
     1,
     () => reading.markRead([posts[0].id]),
     () => !isUnread(1),
+  );
+  await expectOnly(
+    8,
+    () => swipe(posts[7].id, 'right'),
+    () => button(8, /Archived/),
   );
 });
 
