@@ -13,10 +13,11 @@ const OFFLINE = { kind: 'offline' };
 export function useProfile(anyCaseHandle: string, wanted: number) {
   const handle = anyCaseHandle.toLowerCase();
   const online = useOnline();
-  const active = useOnScreen() && online && wanted > 0;
   const [refreshing, setRefreshing] = useState(false);
   const query = useSavedProfileQuery(handle, { skip: wanted === 0 });
   const [load, { originalArgs: asked, isLoading, error }] = useLoadProfileMutation();
+  // What is saved is drawn before the network's work can get in its way.
+  const active = useOnScreen() && online && wanted > 0 && query.currentData !== undefined;
 
   useEffect(() => {
     if (active) void load({ handle, wanted });

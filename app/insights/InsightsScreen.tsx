@@ -1,8 +1,10 @@
-import { useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View, type ScrollView } from 'react-native';
 import { AccountPicker } from '@/components/insights/AccountPicker';
 import { AccountRow } from '@/components/insights/AccountRow';
 import { Insights } from '@/components/insights/Insights';
+import { RevealChart } from '@/components/insights/useChartAnchor';
 import { Body } from '@/components/ui/Body';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -23,6 +25,15 @@ export default function InsightsScreen() {
   const account =
     state.saved?.profile ?? (isMine ? user : { handle, name: handle, avatarUrl: null });
 
+  const scroller = useRef<ScrollView>(null);
+  const content = useRef<View>(null);
+  const reveal = useCallback((card: View) => {
+    if (content.current)
+      card.measureLayout(content.current, (_x, y) =>
+        scroller.current?.scrollTo({ y, animated: false }),
+      );
+  }, []);
+
   return (
     <Screen
       title={t('insights.title')}
@@ -36,22 +47,26 @@ export default function InsightsScreen() {
         />
       }
     >
-      <Body key={handle} className="max-w-5xl gap-3 p-3">
-        <Card className="flex-row items-center p-2 pe-4">
-          <AccountRow
-            account={account}
-            label={t('insights.picker.open', { name: account.name })}
-            onPress={() => go('Profile', { handle })}
-            className="flex-1"
-          />
-          <IconButton
-            variant="soft"
-            icon="people"
-            label={t('insights.picker.title')}
-            onPress={() => setPicking(true)}
-          />
-        </Card>
-        <Insights handle={handle} state={state} />
+      <Body key={handle} ref={scroller} className="max-w-5xl p-3">
+        <View ref={content} collapsable={false} className="gap-3">
+          <Card className="flex-row items-center p-2 pe-4">
+            <AccountRow
+              account={account}
+              label={t('insights.picker.open', { name: account.name })}
+              onPress={() => go('Profile', { handle })}
+              className="flex-1"
+            />
+            <IconButton
+              variant="soft"
+              icon="people"
+              label={t('insights.picker.title')}
+              onPress={() => setPicking(true)}
+            />
+          </Card>
+          <RevealChart value={reveal}>
+            <Insights handle={handle} state={state} />
+          </RevealChart>
+        </View>
       </Body>
       {picking && (
         <AccountPicker

@@ -37,14 +37,21 @@ function useComparison() {
   return { mySample: enough ? sample : undefined, control: { value, onChange, hint: hint() } };
 }
 
-/** An account's charts in every state, for the Insights tab and for its profile alike. */
-export default function AccountCharts({ handle, state }: { handle: string; state: ProfileState }) {
+interface Props {
+  handle: string;
+  state: ProfileState;
+  width: number;
+}
+
+export default function AccountCharts({ handle, state, width }: Props) {
   const { t } = useTranslation();
   const { user } = useAccount();
   const { mySample, control } = useComparison();
   const { saved, error } = state;
   const sample = settledSample(state);
 
+  // The device answers at once, so a skeleton here would only flash.
+  if (width === 0 || (saved === undefined && !error)) return null;
   if (saved?.refusal) return <Withheld refusal={saved.refusal} />;
   if (!saved || !sample)
     return error ? <ErrorState error={error} onRetry={state.refresh} /> : <ChartsLoading />;
@@ -52,7 +59,7 @@ export default function AccountCharts({ handle, state }: { handle: string; state
   return (
     <View className="gap-3">
       <LoadFailure state={state} partial={saved.hasOlder} />
-      <ChartGrid handle={handle} sample={sample} mySample={mySample}>
+      <ChartGrid handle={handle} sample={sample} mySample={mySample} width={width}>
         {tooFew && (
           <Banner
             icon="information-circle"

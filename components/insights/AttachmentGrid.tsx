@@ -1,9 +1,8 @@
-import { symbol, symbolCircle, symbolDiamond2, symbolSquare, symbolTriangle } from 'd3-shape';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { G, Path, Svg } from 'react-native-svg';
 import type { Attachment } from '@/lib/insights/charts';
 import { sum } from '@/lib/insights/shares';
+import { Box } from '../ui/primitives';
 import { Text } from '../ui/Text';
 import { useColors } from '../ui/theme/Theme';
 import type { ChartProps } from './chart';
@@ -15,13 +14,13 @@ import { describeAll } from './words';
 const COLUMNS = 20;
 const ROWS = 5;
 
-// Shapes are drawn for a cell of this size, and the grid is scaled to fit.
+// Shapes are relative to the centre of a cell of this size, so that a run of them is one path.
 const CELL = 20;
 const SHAPES = {
-  media: symbol(symbolSquare, 130)(),
-  links: symbol(symbolDiamond2, 100)(),
-  both: symbol(symbolTriangle, 62)(),
-  neither: symbol(symbolCircle, 28)(),
+  media: 'm-5.5,-5.5h11v11h-11z',
+  links: 'm0,-6.5l6.5,6.5l-6.5,6.5l-6.5,-6.5z',
+  both: 'm0,-5.5l6,11h-12z',
+  neither: 'm-3,0a3,3 0 1 0 6,0a3,3 0 1 0 -6,0z',
 };
 
 /** A stroke in the colour of the fill rounds a shape's corners. */
@@ -63,13 +62,9 @@ function Hundred({
             {...painted(colors[place])}
           >
             <Path d={cells.map(wholeCell).join('')} fill="transparent" stroke="none" />
-            {cells.map(({ x, y }, index) => (
-              <Path
-                key={index}
-                d={SHAPES[bucket.key as Attachment] ?? ''}
-                transform={`translate(${x} ${y})`}
-              />
-            ))}
+            <Path
+              d={cells.map(({ x, y }) => `M${x},${y}${SHAPES[bucket.key as Attachment]}`).join('')}
+            />
           </G>
         );
       })}
@@ -86,18 +81,18 @@ export function AttachmentGrid(props: ChartProps) {
     <>
       <Hundred {...props} />
       {mine && (
-        <View className="items-start gap-1">
+        <Box className="items-start gap-1">
           <Text variant="overline" tone="muted">
             {t('insights.compare.you')}
           </Text>
           <Hundred chart={chart} buckets={mine} width={width} />
-        </View>
+        </Box>
       )}
       <Legend
         {...props}
         signs={buckets.map(({ key }, place) => (
           <Svg key={key} width={32} height={32} viewBox="-13 -13 26 26" pointerEvents="none">
-            <Path d={SHAPES[key as Attachment] ?? ''} {...painted(colors[place])} />
+            <Path d={SHAPES[key as Attachment]} {...painted(colors[place])} />
           </Svg>
         ))}
       />

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { formatNumber } from '@/locales/format';
 import { useCachedAuthorsQuery } from '@/store/profiles';
 import { Avatar } from '../ui/Avatar';
+import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { Bar } from './Bar';
@@ -26,7 +26,7 @@ export function BarList(props: ChartProps) {
   const withFaces = chart === 'mentions';
   const lengthOf = shareScale(props, [0, width - (withFaces ? FACE_ROOM : 0)]);
   return (
-    <View className="grow">
+    <Box className="grow">
       {buckets
         .filter((bucket) => bucket.share > 0)
         .map((bucket) => {
@@ -40,33 +40,35 @@ export function BarList(props: ChartProps) {
               className="min-h-12 flex-row items-center gap-3 rounded-lg py-1"
             >
               {withFaces && <Face handle={bucket.key} />}
-              <View className="flex-1 items-start gap-0.5">
-                <View className="w-full flex-row items-baseline gap-2">
-                  <Text variant="strong" tone={tone} numberOfLines={2} className="me-auto shrink">
+              <Box className="flex-1 items-start gap-0.5">
+                <Box className="w-full flex-row flex-wrap items-baseline gap-x-2">
+                  <Text variant="strong" tone={tone} numberOfLines={1} className="max-w-[85%]">
                     {nameOf(chart, bucket)}
                   </Text>
-                  {own && (
-                    <Text variant="small" tone="muted">
-                      {t('insights.compare.share', { percent: own.percent })}
+                  <Box className="ms-auto flex-row items-baseline gap-2">
+                    {own && (
+                      <Text variant="small" tone="muted">
+                        {t('insights.compare.share', { percent: own.percent })}
+                      </Text>
+                    )}
+                    <Text variant="name" tone={tone}>
+                      {own
+                        ? t('insights.percent', { percent: bucket.percent })
+                        : formatNumber(bucket.posts.length)}
                     </Text>
-                  )}
-                  <Text variant="name" tone={tone}>
-                    {own
-                      ? t('insights.percent', { percent: bucket.percent })
-                      : formatNumber(bucket.posts.length)}
-                  </Text>
-                </View>
+                  </Box>
+                </Box>
                 <Bar
-                  width={lengthOf(bucket.share)}
+                  length={lengthOf(bucket.share)}
                   height={10}
                   color={bucket.notable ? 'accent' : 'accent-pale'}
                 />
-                {own && <Bar width={lengthOf(own.share)} height={MY_STROKE} color="ink" />}
-              </View>
+                {own && <Bar length={lengthOf(own.share)} height={MY_STROKE} color="ink" />}
+              </Box>
             </Tap>
           );
         })}
-    </View>
+    </Box>
   );
 }
 

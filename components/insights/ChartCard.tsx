@@ -1,6 +1,5 @@
 import { useState, type ComponentType } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { useGo } from '@/hooks/useGo';
 import { bucketsOf } from '@/lib/insights/charts';
 import { SMALLEST_SAMPLE, type ChartName } from '@/lib/insights/types';
@@ -9,6 +8,7 @@ import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { IconTile } from '../ui/IconTile';
+import { Box } from '../ui/primitives';
 import { Text } from '../ui/Text';
 import { AttachmentGrid } from './AttachmentGrid';
 import { BarList, TopTen } from './BarList';
@@ -42,14 +42,14 @@ const FRAME = 42;
 function Heading({ chart, finding }: { chart: ChartName; finding: string }) {
   const { t } = useTranslation();
   return (
-    <View className="flex-1 items-start gap-1">
+    <Box className="flex-1 items-start gap-1">
       <Text role="heading" aria-level={2} variant="overline" tone="muted" className="max-w-full">
         {t(`insights.charts.${chart}.title`)}
       </Text>
       <Text variant="heading" className="max-w-full">
         {finding}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -80,8 +80,8 @@ export function ChartCard({ chart, handle, sample, mySample, width }: Props) {
   const Shown = listed ? BarList : Drawing;
   return (
     <Card testID={`chart-${chart}`} className="grow gap-4 p-5">
-      <View className="gap-1.5">
-        <View className="flex-row gap-2">
+      <Box className="gap-1.5">
+        <Box className="flex-row gap-2">
           <Heading chart={chart} finding={findingOf(chart, buckets)} />
           {fine && (
             <IconButton
@@ -94,18 +94,18 @@ export function ChartCard({ chart, handle, sample, mySample, width }: Props) {
               className="-me-1 -mt-1"
             />
           )}
-        </View>
+        </Box>
         {mine && (
-          <View className="flex-row items-center gap-2">
-            <View className="h-[3px] w-4 rounded-full bg-ink" />
+          <Box className="flex-row items-center gap-2">
+            <Box className="h-[3px] w-4 rounded-full bg-ink" />
             <Text variant="label" tone="muted" className="shrink">
               {t('insights.compare.finding', { finding: findingOf(chart, mine) })}
             </Text>
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       {buckets.length > 0 && (
-        <View className="grow justify-around gap-4">
+        <Box className="grow justify-around gap-4">
           <Shown
             chart={chart}
             buckets={buckets}
@@ -113,7 +113,7 @@ export function ChartCard({ chart, handle, sample, mySample, width }: Props) {
             width={width - FRAME}
             onOpen={({ key }) => go('ChartPosts', { handle, chart, part: key })}
           />
-        </View>
+        </Box>
       )}
     </Card>
   );

@@ -1,19 +1,16 @@
 import { scaleLinear, scaleRadial } from 'd3-scale';
 import { arc, lineRadial, pointRadial } from 'd3-shape';
 import { useTranslation } from 'react-i18next';
-import { G, Path } from 'react-native-svg';
-import { HOURS } from '@/lib/insights/peaks';
+import { Path } from 'react-native-svg';
 import { sum } from '@/lib/insights/shares';
 import { Icon } from '../ui/Icon';
 import { useColors } from '../ui/theme/Theme';
-import { largestShare, MY_STROKE, type ChartProps } from './chart';
+import { HOUR_TICKS, largestShare, MY_STROKE, THINNEST, type ChartProps } from './chart';
 import { Hub, Pin, Plot, Tick } from './Plot';
 import { describeAll, hourMark } from './words';
 
 const LARGEST = 300;
 const RIM = 24;
-const SHORTEST_BAR = 3;
-const TICKS = HOURS.filter((hour) => hour % 3 === 0);
 
 const angleAt = scaleLinear([0, 24], [0, 2 * Math.PI]);
 const wedge = arc().cornerRadius(6).padAngle(0.03).padRadius(100);
@@ -37,6 +34,12 @@ export function HourDial(props: ChartProps) {
       innerRadius: inner,
       outerRadius,
     }) ?? '';
+  const bars = (solid: boolean) =>
+    buckets
+      .map(({ share, notable }, hour) =>
+        share > 0 && notable === solid ? bar(hour, Math.max(inner + THINNEST, reach(share))) : '',
+      )
+      .join('');
   const needle = (hour: number, share: number) =>
     lineRadial()([0, share].map((end) => [angleAt(hour + 0.5), reach(end)]));
 
@@ -47,7 +50,7 @@ export function HourDial(props: ChartProps) {
       height={size}
       pins={
         <>
-          {TICKS.map((hour) => {
+          {HOUR_TICKS.map((hour) => {
             const [x, y] = pointRadial(angleAt(hour), outer + RIM * 0.58);
             return (
               <Tick key={hour} x={x} y={y}>
@@ -68,19 +71,17 @@ export function HourDial(props: ChartProps) {
         </>
       }
     >
-      {buckets.map((bucket, hour) =>
-        bucket.share === 0 ? (
-          <Path key={hour} d={bar(hour, outer)} fill={colors.control} />
-        ) : (
-          <G key={hour} testID={`mark-${bucket.key}`} onPress={() => onOpen(bucket)}>
-            <Path d={bar(hour, outer)} fill={colors.control} />
-            <Path
-              d={bar(hour, Math.max(inner + SHORTEST_BAR, reach(bucket.share)))}
-              fill={colors[bucket.notable ? 'accent' : 'accent-pale']}
-            />
-          </G>
-        ),
-      )}
+      {buckets.map((bucket, hour) => (
+        <Path
+          key={hour}
+          testID={`mark-${bucket.key}`}
+          d={bar(hour, outer)}
+          fill={colors.control}
+          onPress={() => onOpen(bucket)}
+        />
+      ))}
+      <Path d={bars(false)} fill={colors['accent-pale']} pointerEvents="none" />
+      <Path d={bars(true)} fill={colors.accent} pointerEvents="none" />
       {mine && (
         <Path
           d={mine.map(({ share }, hour) => (share > 0 ? needle(hour, share) : '')).join('')}

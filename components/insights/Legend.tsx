@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
 import { counterpart, type ChartProps } from './chart';
@@ -16,7 +16,7 @@ export function Legend({
 }: ChartProps & { signs: ReactNode[] }) {
   const { t } = useTranslation();
   return (
-    <View>
+    <Box>
       {buckets.map((bucket, place) => {
         const own = counterpart(bucket, mine);
         return (
@@ -27,22 +27,24 @@ export function Legend({
             className={`min-h-12 flex-row items-center gap-3 border-line py-1 ${place > 0 ? 'border-t' : ''}`}
           >
             {signs[place]}
-            <View className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
-              <Text variant="strong" className="me-auto max-w-full">
+            <Box className="flex-1 flex-row flex-wrap items-baseline gap-x-2">
+              <Text variant="strong" className="max-w-full">
                 {nameOf(chart, bucket)}
               </Text>
-              <Text variant="small" tone="muted">
-                {own
-                  ? t('insights.compare.share', { percent: own.percent })
-                  : t('insights.posts', { count: bucket.posts.length })}
-              </Text>
-              <View className="min-w-11 items-end">
-                <Text variant="name">{t('insights.percent', { percent: bucket.percent })}</Text>
-              </View>
-            </View>
+              <Box className="ms-auto max-w-full flex-row flex-wrap items-baseline justify-end gap-x-2">
+                <Text variant="small" tone="muted">
+                  {own
+                    ? t('insights.compare.share', { percent: own.percent })
+                    : t('insights.posts', { count: bucket.posts.length })}
+                </Text>
+                <Box className="min-w-11 items-end">
+                  <Text variant="name">{t('insights.percent', { percent: bucket.percent })}</Text>
+                </Box>
+              </Box>
+            </Box>
           </Tap>
         );
       })}
-    </View>
+    </Box>
   );
 }

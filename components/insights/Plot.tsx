@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
-import { Text } from '../ui/Text';
+import { Words } from '../ui/primitives';
 
 interface Props extends PropsWithChildren {
   /** What a screen reader says in place of the drawing. */
   label: string;
   width: number;
   height: number;
-  /** `Pin`s and `Tick`s. They are ordinary text, so they follow the theme and the text size. */
+  /** `Pin`s and `Tick`s. They are ordinary text, in the app's own font. */
   pins?: ReactNode;
 }
 
@@ -51,12 +51,21 @@ export function Pin({ x, y, children }: PropsWithChildren<Point>) {
   );
 }
 
-export function Tick({ children, ...point }: Point & { children: string }) {
+// Words in a drawing keep its scale. Its list or legend gives the same figures at the text size.
+
+export function Tick({
+  children,
+  notable,
+  ...point
+}: Point & { children: string; notable?: boolean }) {
   return (
     <Pin {...point}>
-      <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2}>
+      <Words
+        allowFontScaling={false}
+        className={`text-[12px] font-bold ${notable ? 'text-accent-ink' : 'text-muted'}`}
+      >
         {children}
-      </Text>
+      </Words>
     </Pin>
   );
 }
@@ -64,13 +73,15 @@ export function Tick({ children, ...point }: Point & { children: string }) {
 /** The figure in the middle of a ring. */
 export function Hub({ figure, caption }: { figure: string; caption: string }) {
   return (
-    <Pin x={0} y={0}>
-      <Text variant="figure" maxFontSizeMultiplier={1}>
-        {figure}
-      </Text>
-      <Text variant="micro" tone="muted" maxFontSizeMultiplier={1.2}>
+    <>
+      <Pin x={0} y={-7}>
+        <Words allowFontScaling={false} className="text-[24px] font-black text-ink">
+          {figure}
+        </Words>
+      </Pin>
+      <Tick x={0} y={15}>
         {caption}
-      </Text>
-    </Pin>
+      </Tick>
+    </>
   );
 }

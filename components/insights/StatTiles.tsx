@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { chunk } from '@/lib/chunk';
 import { rhythmOf } from '@/lib/insights/rhythm';
 import type { Post } from '@/lib/post/types';
@@ -7,6 +6,7 @@ import { formatNumber } from '@/locales/format';
 import { Card } from '../ui/Card';
 import type { IconName } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
+import { Box } from '../ui/primitives';
 import { Text } from '../ui/Text';
 import type { Tint } from '../ui/tones';
 
@@ -48,25 +48,25 @@ export function StatTiles({ sample, across }: { sample: Post[]; across: number }
     { icon: 'flame', tint: 'warn', value: longestStreak, label: t('insights.sample.streak') },
   ];
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       <Text variant="small" tone="muted" className="px-3 text-center">
         {t('insights.sample.range', { count: sample.length, from, to, zone })}
       </Text>
       {chunk(tiles, across).map((row, index) => (
-        <View key={index} className="flex-row gap-3">
+        <Box key={index} className="flex-row gap-3">
           {row.map(({ icon, tint, value, label }) => (
             <Card key={icon} accessible className="flex-1 items-start gap-2 p-4">
-              <View className="max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-2">
+              <Box className="max-w-full flex-row flex-wrap items-center gap-x-3 gap-y-2">
                 <IconTile icon={icon} tint={tint} />
                 <Text variant="figure">{formatNumber(value)}</Text>
-              </View>
+              </Box>
               <Text variant="label" tone="muted" className="max-w-full">
                 {label}
               </Text>
             </Card>
           ))}
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,57 +1,62 @@
+import { scaleBand } from 'd3-scale';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import type { Weekday } from '@/lib/insights/charts';
+import { G, Rect } from 'react-native-svg';
+import { WEEKDAYS, type Weekday } from '@/lib/insights/charts';
 import { formatNumber } from '@/locales/format';
-import { Tap } from '../ui/Tap';
-import { Text } from '../ui/Text';
-import { Bar } from './Bar';
-import { counterpart, MY_STROKE, shareScale, type ChartProps } from './chart';
-import { describe } from './words';
+import { useColors } from '../ui/theme/Theme';
+import { MY_STROKE, shareScale, THINNEST, type ChartProps } from './chart';
+import { Plot, Tick } from './Plot';
+import { describeAll } from './words';
 
-const TALLEST = 176;
-const WIDEST = 52;
+const HEIGHT = 228;
+const LABEL_ROOM = 24;
+const FLOOR = HEIGHT / 2 - LABEL_ROOM;
+
+function column(centre: number, width: number, length: number) {
+  const height = Math.max(THINNEST, length);
+  const rx = Math.min(10, width / 2, height / 2);
+  return { x: centre - width / 2, y: FLOOR - height, width, height, rx };
+}
 
 export function WeekdayBars(props: ChartProps) {
   const { t } = useTranslation();
-  const { chart, buckets, mine, width, onOpen } = props;
-  const heightOf = shareScale(props, [0, TALLEST]);
-  const barWidth = Math.min(WIDEST, width / buckets.length - (mine ? 12 : 6));
+  const colors = useColors();
+  const { buckets, mine, width, onOpen } = props;
+  const heightOf = shareScale(props, [0, 2 * FLOOR]);
+  const days = scaleBand(WEEKDAYS, [-width / 2, width / 2]).paddingInner(0.16);
+  const bars = buckets.map((bucket, place) => ({
+    bucket,
+    x: (days(bucket.key as Weekday) ?? 0) + days.bandwidth() / 2,
+    length: heightOf(bucket.share),
+    myLength: heightOf(mine?.[place]?.share ?? 0),
+  }));
   return (
-    <View className="flex-row">
-      {buckets.map((bucket) => {
-        const own = counterpart(bucket, mine);
-        const tone = bucket.notable ? 'accent' : 'muted';
-        return (
-          <Tap
-            key={bucket.key}
-            label={describe(chart, bucket, own)}
-            onPress={() => onOpen(bucket)}
-            className="flex-1 items-center justify-end gap-1.5 rounded-xl"
-          >
-            <View className="flex-row items-end gap-px">
-              <View className="items-center gap-1.5">
-                <Text variant="label" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.3}>
-                  {formatNumber(bucket.posts.length)}
-                </Text>
-
-                {bucket.share > 0 ? (
-                  <Bar
-                    width={barWidth}
-                    height={heightOf(bucket.share)}
-                    color={bucket.notable ? 'accent' : 'accent-pale'}
-                  />
-                ) : (
-                  <Bar width={barWidth} height={1} color="rule" />
-                )}
-              </View>
-              {own && <Bar width={MY_STROKE} height={heightOf(own.share)} color="ink" />}
-            </View>
-            <Text variant="micro" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
-              {t(`insights.weekdays.${bucket.key as Weekday}.short`)}
-            </Text>
-          </Tap>
-        );
-      })}
-    </View>
+    <Plot
+      label={describeAll(props)}
+      width={width}
+      height={HEIGHT}
+      pins={bars.map(({ bucket: { key, posts, notable }, x, length, myLength }) => (
+        <Fragment key={key}>
+          <Tick x={x} y={FLOOR - Math.max(length, myLength) - LABEL_ROOM / 2} notable={notable}>
+            {formatNumber(posts.length)}
+          </Tick>
+          <Tick x={x} y={FLOOR + LABEL_ROOM * 0.6} notable={notable}>
+            {t(`insights.weekdays.${key as Weekday}.short`)}
+          </Tick>
+        </Fragment>
+      ))}
+    >
+      {bars.map(({ bucket, x, length, myLength }) => (
+        <G key={bucket.key} testID={`mark-${bucket.key}`} onPress={() => onOpen(bucket)}>
+          <Rect {...column(x, days.step(), HEIGHT)} y={-HEIGHT / 2} fill="transparent" />
+          <Rect
+            {...column(x, days.bandwidth(), length)}
+            fill={length > 0 ? colors[bucket.notable ? 'accent' : 'accent-pale'] : colors.rule}
+          />
+          {myLength > 0 && <Rect {...column(x, MY_STROKE, myLength)} fill={colors.ink} />}
+        </G>
+      ))}
+    </Plot>
   );
 }

@@ -28,3 +28,8 @@ export const shareScale = (series: Series, range: [number, number]) =>
 
 /** The user's own marks are thin and in ink in every chart. */
 export const MY_STROKE = 3;
+
+/** One post among 200 would otherwise be too thin to see. */
+export const THINNEST = 3;
+
+export const HOUR_TICKS = [0, 3, 6, 9, 12, 15, 18, 21];

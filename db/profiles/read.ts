@@ -1,11 +1,12 @@
 import { count, desc, eq, ne, sql } from 'drizzle-orm';
+import { isUnbroken, type Coverage } from '@/lib/insights/coverage';
 import { SAMPLE_SIZE, type SavedProfile } from '@/lib/insights/types';
 import { listedId } from '@/lib/post/facts';
 import { compareIds } from '@/lib/post/ids';
 import type { Author } from '@/lib/post/types';
 import type { Reader } from '../database';
 import { heldPosts } from '../posts';
-import { posts } from '../schema/posts';
+import { postHolds, posts } from '../schema/posts';
 import { profiles } from '../schema/profiles';
 
 const MOST_AUTHORS = 500;
@@ -28,12 +29,23 @@ export async function readProfile(reader: Reader, handle: string): Promise<Saved
   if (!row) return null;
   const { profile, refusal, coverage } = row;
   if (!coverage) return { profile, refusal, posts: null, hasOlder: false };
-  // A sample with a hole would misreport the account, so it ends at the first gap.
-  const [gap] = coverage.gaps;
   const sample = (await profilePosts(reader, handle))
-    .filter((post) => !gap || compareIds(listedId(post), gap.untilId) >= 0)
+    .filter((post) => isUnbroken(coverage, listedId(post)))
     .slice(0, SAMPLE_SIZE);
-  return { profile, refusal, posts: sample, hasOlder: !!gap && sample.length < SAMPLE_SIZE };
+  return {
+    profile,
+    refusal,
+    posts: sample,
+    hasOlder: coverage.gaps.length > 0 && sample.length < SAMPLE_SIZE,
+  };
+}
+
+export async function countSample(reader: Reader, handle: string, coverage: Coverage) {
+  const held = await reader
+    .select({ id: postHolds.listedId })
+    .from(postHolds)
+    .where(eq(postHolds.holder, holderOf(handle)));
+  return held.filter(({ id }) => isUnbroken(coverage, id)).length;
 }
 
 /** The accounts that were opened, the latest first. */

@@ -18,7 +18,7 @@ const MOST_HELD = SAMPLE_SIZE + 4;
 export async function putProfile(tx: Transaction, row: typeof profiles.$inferInsert) {
   await tx.insert(profiles).values(row).onConflictDoUpdate({ target: profiles.handle, set: row });
   if (row.coverage === null) await releasePosts(tx, holderOf(row.handle));
-  tx.announce('profile', [row.handle]);
+  if ('profile' in row) tx.announce('profile', [row.handle]);
 }
 
 /** Holds a page of posts in place of their earlier versions, and lets the oldest go. */

@@ -21,6 +21,7 @@ interface PageEdges {
 
 /** The coverage after a page read from `gap`, or with none, from the top. */
 export function withPage(before: Coverage | null, page: PageEdges, gap?: Gap): Coverage {
+  if (before && !gap && !page.newestId) return before;
   const { newestId = null, gaps = [] } = before ?? {};
   const sinceId = gap ? gap.sinceId : newestId;
   const rest = page.nextToken && page.oldestId ? [{ untilId: page.oldestId, sinceId }] : [];
@@ -34,3 +35,7 @@ export const endingAt = ({ newestId, gaps }: Coverage, id: string): Coverage => 
   newestId,
   gaps: [...gaps.filter((gap) => compareIds(gap.untilId, id) > 0), { untilId: id, sinceId: null }],
 });
+
+/** Whether no gap lies above a post. A sample with a hole would misreport the account. */
+export const isUnbroken = ({ gaps: [gap] }: Coverage, id: string) =>
+  !gap || compareIds(id, gap.untilId) >= 0;

@@ -1,6 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { cachePosts } from '@/db/posts';
-import { profileRow, readProfile } from '@/db/profiles/read';
+import { countSample, profileRow } from '@/db/profiles/read';
 import { addProfilePosts, pruneProfiles, putProfile } from '@/db/profiles/write';
 import { failureOf } from '@/lib/failure';
 import { withPage, type Coverage, type Gap } from '@/lib/insights/coverage';
@@ -36,16 +36,18 @@ const remember = (
 
 async function openProfile(context: AccountContext, { handle, wanted, again }: Request) {
   const saved = await context.db.read((reader) => profileRow(reader, handle));
-  let profile = saved?.profile;
-  if (again || !profile || context.now() - profile.fetchedAt >= PROFILE_FRESH_MS)
-    profile = await (handle === ownHandle(context)
-      ? fetchUser(context, context.user.id)
-      : fetchUserByHandle(context, handle));
+  const sampled = wanted >= SAMPLE_SIZE || saved?.sampled;
+  if (!again && saved?.profile && context.now() - saved.profile.fetchedAt < PROFILE_FRESH_MS) {
+    await remember(context, { handle, sampled });
+    return { userId: saved.profile.id, coverage: saved.coverage };
+  }
+
+  const profile = await (handle === ownHandle(context)
+    ? fetchUser(context, context.user.id)
+    : fetchUserByHandle(context, handle));
   // A handle can pass to someone else, who must not inherit the saved posts.
-  const kept = saved?.profile?.id === profile.id ? saved : undefined;
-  const coverage = kept?.coverage ?? null;
-  const sampled = wanted >= SAMPLE_SIZE || (kept?.sampled ?? false);
-  await remember(context, { handle, profile, coverage, sampled, refusal: kept?.refusal ?? null });
+  const { coverage = null, refusal = null } = saved?.profile?.id === profile.id ? saved : {};
+  await remember(context, { handle, sampled, profile, coverage, refusal });
   return { userId: profile.id, coverage };
 }
 
@@ -69,8 +71,8 @@ async function catchUp(context: AccountContext, request: Request) {
     const coverage = withPage(before, page, gap);
     return context.db.write(async (tx) => {
       await cachePosts(tx, page.related);
-      await addProfilePosts(tx, handle, page.posts, coverage);
-      return { coverage, missing: wanted - ((await readProfile(tx, handle))?.posts?.length ?? 0) };
+      if (coverage !== before) await addProfilePosts(tx, handle, page.posts, coverage);
+      return { coverage, missing: wanted - (await countSample(tx, handle, coverage)) };
     });
   }
 

@@ -1,20 +1,15 @@
+import { chooseAccount, openInsights } from '../support/browser/insights';
 import { card, expect, signIn, test } from '../support/browser/screens';
 import { addHabits } from '../support/habits';
 
 const toTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
-
-async function choose(page, handle) {
-  await page.getByRole('button', { name: 'Choose account' }).click();
-  await page.getByLabel('Name, handle or profile link').fill(handle);
-  await page.keyboard.press('Enter');
-}
 
 test('insights', async ({ page, network, shoot }) => {
   addHabits(network, network.addUser({ handle: 'hana_throws', name: 'Hana Weiss' }), 200);
   const dawn = new Date().setUTCHours(6, 10) - 86_400_000;
   network.addPosts(10, (n) => ({ author: 'dawn_bell', at: dawn - n * 86_400_000 }));
   await signIn(page);
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await openInsights(page);
   await expect(page.getByTestId('chart-week')).toBeVisible();
   await shoot('own');
   await page.getByRole('button', { name: 'Choose account' }).click();
@@ -22,11 +17,12 @@ test('insights', async ({ page, network, shoot }) => {
   await shoot('picker');
   await page.getByRole('button', { name: 'Cancel' }).click();
 
-  await choose(page, 'dawn_bell');
+  await chooseAccount(page, 'dawn_bell');
   await expect(page.getByText('Most active 06:00–07:00')).toBeVisible();
+  await toTop(page.getByTestId('chart-hours'));
   await shoot('one-hour');
 
-  await choose(page, 'hana_throws');
+  await chooseAccount(page, 'hana_throws');
   await page.getByRole('switch', { name: 'Compare with me' }).click();
   await expect(page.getByText(/Thin marks/)).toBeVisible();
   for (const chart of ['hours', 'kinds', 'hashtags', 'week']) {
@@ -44,7 +40,7 @@ test('profiles', async ({ page, shoot }) => {
   await expect(card(page).first()).toBeVisible();
   await shoot('profile');
   await page.goto('/profile/finn');
-  await page.getByRole('tab', { name: 'Insights' }).click();
+  await openInsights(page);
   await toTop(page.getByText('Posts counted'));
   await shoot('too-few');
   await page.goto('/profile/quiet_rosa');
