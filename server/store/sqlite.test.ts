@@ -32,3 +32,20 @@ test.each([
     await store.destroy();
   },
 );
+
+test('closing in the middle of a transaction works, and keeps none of it', async () => {
+  const path = join(folder, 'closing');
+  const store = new Kysely({ dialect: sqlite(path) });
+  await sql`CREATE TABLE notes (text)`.execute(store);
+  await add(store, 'kept').execute();
+  let closed = false;
+  const request = store.transaction().execute(async (tx) => {
+    await add(tx, 'before').execute();
+    await store.destroy();
+    closed = true;
+    await add(tx, 'after').execute();
+  });
+  await expect(request).rejects.toBeDefined();
+  expect(closed).toBe(true);
+  expect(new Sqlite(path).prepare('SELECT text FROM notes').pluck().all().join()).toBe('kept');
+});

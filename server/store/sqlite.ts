@@ -52,9 +52,13 @@ export function sqlite(path: string) {
     database: {
       prepare: (sql) => prepared.get(sql) ?? prepare(sql),
       get inTransaction() {
-        return database.inTransaction;
+        return database.open && database.inTransaction;
       },
       close() {
+        // A request whose client has gone can still be in a transaction. It was never acknowledged,
+        // so it is dropped whole, along with the statements that would let it carry on.
+        prepared.clear();
+        if (database.inTransaction) database.exec('ROLLBACK');
         // Live statements keep the file open, so closing alone would leave writes in the log beside it.
         database.exec('PRAGMA wal_checkpoint(PASSIVE)');
         database.close();
