@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { describeFailure } from '@/locales/failures';
+import { describeFailure, isOffline } from '@/locales/failures';
 import { EmptyState } from './EmptyState';
 
 export function SkeletonCard() {
@@ -36,11 +36,12 @@ export function Loading({ className = 'p-3' }: { className?: string }) {
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () => void }) {
   const { t } = useTranslation();
+  const offline = isOffline(error);
   return (
     <EmptyState
-      icon="cloud-offline"
-      title={t('common.failed')}
-      hint={describeFailure(error)}
+      icon={offline ? 'cloud-offline' : 'alert-circle'}
+      title={t(offline ? 'failures.offline' : 'common.failed')}
+      hint={offline ? t('common.notHereYet') : describeFailure(error)}
       action={onRetry && { label: t('common.retry'), onPress: onRetry }}
     />
   );

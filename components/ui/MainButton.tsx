@@ -1,8 +1,14 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useBottomInset } from '@/hooks/useLayout';
+import { createObservable } from '@/lib/observable';
 import { Icon, type IconName } from './Icon';
 import { Tap } from './Tap';
 import { useColors } from './theme/Theme';
 import { glowOf } from './theme/tokens';
+
+/** Whether the screen in front has one, which a toast must then clear. */
+export const mainButtonShown = createObservable(false);
 
 interface Props {
   icon: IconName;
@@ -12,6 +18,12 @@ interface Props {
 
 /** A screen's floating main action. Put it before the list, which a keyboard may never get past. */
 export function MainButton({ icon, ...rest }: Props) {
+  const focused = useIsFocused();
+  useEffect(() => {
+    if (!focused) return;
+    mainButtonShown.set(true);
+    return () => mainButtonShown.set(false);
+  }, [focused]);
   return (
     <Tap
       {...rest}

@@ -5,6 +5,7 @@ import { useObservable } from '@/hooks/useObservable';
 import { overlays, TOAST_MS } from '@/store/overlays';
 import { Icon } from './Icon';
 import { OnKeyboard } from './keyboard';
+import { mainButtonShown } from './MainButton';
 import { Appear } from './motion';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -17,6 +18,7 @@ export function ToastHost() {
   const toast = useObservable(overlays.toast);
   const bar = useTabBarFrame();
   const wide = useWide();
+  const raised = useObservable(mainButtonShown) && !wide;
 
   useEffect(() => {
     if (!toast) return;
@@ -28,7 +30,7 @@ export function ToastHost() {
 
   const action = toast?.action;
   return (
-    <OnKeyboard bottom={bar.bottom + bar.height + (wide ? 20 : MAIN_BUTTON_ROOM + 8)}>
+    <OnKeyboard bottom={bar.bottom + bar.height + (raised ? MAIN_BUTTON_ROOM + 8 : 20)}>
       <View role="status" pointerEvents="box-none" className="items-center px-5">
         {toast && (
           <Appear rise style={WIDTH}>
