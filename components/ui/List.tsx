@@ -4,6 +4,7 @@ import { Dimensions, StyleSheet } from 'react-native';
 import { MAIN_BUTTON_ROOM, useBottomInset } from '@/hooks/useLayout';
 
 const GUTTER = 12;
+const GROW = { display: 'flex', flexDirection: 'column', flexGrow: 1 } as const;
 const FILL = { flex: 1 };
 
 type Props<Item> = LegendListProps<Item> & { ref?: Ref<LegendListRef>; underMainButton?: boolean };
@@ -38,6 +39,7 @@ export function List<Item>({ ref, underMainButton, contentContainerStyle, ...res
         paddingRight: GUTTER,
         paddingTop: 8,
         paddingBottom,
+        ...(rest.data?.length === 0 && GROW),
         ...StyleSheet.flatten(contentContainerStyle),
       }}
     />

@@ -91,6 +91,17 @@ test('Case (Text): three reposts of one post show it once, whole, and it stays r
   expect(await read((reader) => unreadIds(reader, 'home'))).toEqual([]);
 });
 
+test('a burst of posts leaves one gap, and is not read again', async () => {
+  publish(servers.network, 1, 1);
+  await refresh();
+  servers.network.addPosts(150);
+  await refresh();
+  servers.network.clearCalls();
+  await refresh();
+  expect((await rows()).filter((row) => rowKind(row) === 'gap')).toHaveLength(1);
+  expect(servers.network.calls('home').flatMap((call) => call.returned.posts)).toHaveLength(2);
+});
+
 test('an edit takes the place of the version before it', async () => {
   const post = servers.network.addPost({ text: 'Frist' });
   await refresh();

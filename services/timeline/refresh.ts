@@ -5,9 +5,9 @@ import { feedCursor, type IdRange } from '@/db/timeline/cursor';
 import { feedGaps } from '@/db/timeline/read';
 import { addToFeed, closeGap, openGap, pruneFeed } from '@/db/timeline/write';
 import { listedId } from '@/lib/post/facts';
-import { idAtTime, timeOfId } from '@/lib/post/ids';
+import { timeOfId } from '@/lib/post/ids';
 import type { Post } from '@/lib/post/types';
-import { oldestOf, type Feed } from '@/lib/timeline/rows';
+import type { Feed } from '@/lib/timeline/rows';
 import { perAccount, type AccountContext } from '../context';
 import { fetchHome, fetchMentions } from '../network/timelines';
 
@@ -57,9 +57,12 @@ async function fillRange(
   });
 }
 
-function stretchBelow(newestId: string, nextId: string | null): IdRange {
-  const lateFrom = idAtTime(Math.max(timeOfId(newestId) - LATEST_ARRIVAL_MS, timeOfId('0')));
-  return { untilId: newestId, sinceId: oldestOf([lateFrom, nextId ?? lateFrom]) ?? lateFrom };
+/** From the newest id down to a known one, passing at most two posts that would be read again. */
+function stretchBelow(newestId: string, knownIds: readonly string[]): IdRange | null {
+  const lateFrom = timeOfId(newestId) - LATEST_ARRIVAL_MS;
+  const below = knownIds.filter((id) => id !== newestId).slice(0, 3);
+  const sinceId = below.find((id) => timeOfId(id) <= lateFrom) ?? below.at(-1);
+  return sinceId ? { sinceId, untilId: newestId } : null;
 }
 
 /** Fetches what is new and returns it. More than a page leaves a gap, for the reader to fill. */
@@ -68,8 +71,8 @@ export function refreshFeed(context: AccountContext, request: FeedRequest): Prom
   const cursor = feedCursor(feed);
   return turns(context)[feed].runExclusive(async () => {
     const { newestId: sinceId, unsettled } = await context.db.read(cursor.read);
-    // Posts can become visible out of order. Looking again between the last two finds such a
-    // post, and costs nothing when there is none, since only what is returned is billed.
+    // Posts can become visible out of order. Looking again just below the newest finds such a
+    // post, and usually costs nothing, since only what is returned is billed.
     const late = unsettled
       ? await fillRange(context, request, unsettled, (tx) => cursor.update(tx, { unsettled: null }))
       : [];
@@ -85,7 +88,7 @@ export function refreshFeed(context: AccountContext, request: FeedRequest): Prom
         ...(!sinceId && { oldestId: restBelow }),
         ...(newestId && {
           newestId,
-          unsettled: stretchBelow(newestId, posts[1] ? listedId(posts[1]) : sinceId),
+          unsettled: stretchBelow(newestId, posts.map(listedId).concat(sinceId ?? [])),
         }),
       });
       if (sinceId && restBelow) await openGap(tx, feed, { sinceId, untilId: restBelow });
