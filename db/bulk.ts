@@ -8,6 +8,13 @@ import type { Transaction } from './database';
 export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
   sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
 
+// A JSON column is nested as it is: as a string, it would be escaped and unescaped on the way.
+const toCell = (column: SQLiteColumn, value: unknown) =>
+  value == null || column.dataType === 'json' ? value : column.mapToDriverValue(value);
+
+const fromCell = (column: SQLiteColumn, index: number) =>
+  column.dataType === 'json' ? `nullif(cells -> ${index}, 'null')` : `cells ->> ${index}`;
+
 /**
  * Inserts rows in one statement. Every row must have the first row's keys. A row that is already
  * there takes the new values of the `update` columns, and is left alone when there are none.
@@ -24,15 +31,18 @@ export async function insertMany<Table extends SQLiteTable>(
     ([key]) => key in first,
   );
   const values = rows.map((row: Record<string, unknown>) =>
-    columns.map(([key, column]) => (row[key] == null ? null : column.mapToDriverValue(row[key]))),
+    columns.map(([key, column]) => toCell(column, row[key])),
   );
   const quoted = (key: string) => `"${key}"`;
   const names = columns.map(([key]) => quoted(key)).join();
-  const fields = columns.map((_, index) => `value ->> ${index}`).join();
+  const fields = columns.map(([, column], index) => fromCell(column, index)).join();
   const changes = update.map((key) => `${quoted(key)} = excluded.${quoted(key)}`).join();
+  // The offset keeps SQLite from merging the selects, and so rendering a row once for each cell.
   await tx.run(
     sql`insert into ${table} (${sql.raw(names)})
-        select ${sql.raw(fields)} from json_each(${JSON.stringify(values)}) where true
+        select ${sql.raw(fields)} from (
+          select jsonb(value) as cells from json_each(${JSON.stringify(values)}) limit -1 offset 0
+        ) as given where true
         on conflict do ${sql.raw(changes ? `update set ${changes}` : 'nothing')}`,
   );
 }

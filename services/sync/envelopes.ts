@@ -11,7 +11,8 @@ const BODY_VERSION = 1;
 const bodySchema = z.object({
   version: z.literal(BODY_VERSION),
   kind: z.keyof(z.object(BODIES)),
-  fields: z.record(z.string(), z.unknown()),
+  // Checked once, against the kind's own schema.
+  fields: z.custom<Record<string, unknown>>(),
 });
 
 /** A deleted note leaves nothing behind. No other tombstone lacks a body. */

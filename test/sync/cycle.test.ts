@@ -226,7 +226,9 @@ test('no statement of an ordinary cycle scans a table that grows', async ({
       .prepare(`explain query plan ${sql}`)
       .all(params)
       .filter(({ detail }) => /^SCAN|\(deleted=\?\)$/.test(detail))
-      .filter(({ detail }) => !/VIRTUAL TABLE|CONSTANT ROW|_unsent|_tombstones/.test(detail))
+      .filter(
+        ({ detail }) => !/VIRTUAL TABLE|SCAN given|CONSTANT ROW|_unsent|_tombstones/.test(detail),
+      )
       .map(({ detail }) => `${detail} in ${sql}`),
   );
   expect(scans.filter((scan) => !scan.includes('"deleted" = 1'))).toEqual([]);
