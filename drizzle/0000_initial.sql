@@ -75,6 +75,13 @@ CREATE TABLE `drafts` (
 --> statement-breakpoint
 CREATE INDEX `drafts_by_time` ON `drafts` (`updatedAt`);--> statement-breakpoint
 CREATE INDEX `drafts_by_queue` ON `drafts` (`queuedAt`,`updatedAt`);--> statement-breakpoint
+CREATE TABLE `annotated_entries` (
+	`entryId` text PRIMARY KEY NOT NULL,
+	`archivedAt` integer NOT NULL,
+	`postId` text NOT NULL
+);
+--> statement-breakpoint
+CREATE INDEX `annotated_by_time` ON `annotated_entries` (`archivedAt`,`postId`);--> statement-breakpoint
 CREATE TABLE `annotations` (
 	`id` text PRIMARY KEY NOT NULL,
 	`diaryEntryId` text NOT NULL,
@@ -234,6 +241,7 @@ CREATE TABLE `reactions` (
 	`undone` text DEFAULT '[]' NOT NULL
 );
 --> statement-breakpoint
+CREATE INDEX `reactions_deleted` ON `reactions` (`deletedAt`) WHERE "deletedAt" is not null;--> statement-breakpoint
 CREATE TABLE `device_places` (
 	`id` text PRIMARY KEY NOT NULL,
 	`listedId` text NOT NULL,

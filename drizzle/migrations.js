@@ -9,4 +9,4 @@ import m0000 from './0000_initial.sql';
       m0000
     }
   }
-  // schema 36de37dfaa0e
+  // schema 533db7e87b6b

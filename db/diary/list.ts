@@ -1,9 +1,9 @@
-import { and, desc, eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import type { DiaryFilter } from '@/lib/diary/types';
 import type { Reader } from '../database';
 import { collectionItems } from '../schema/collections';
-import { annotations, entries } from '../schema/diary';
+import { annotatedEntries, entries } from '../schema/diary';
 import { inSpan, passes, spansOf } from './filters';
 
 /** A place in a list. Lists run from the highest rank down, and a page starts after a place. */
@@ -18,6 +18,8 @@ export interface PageRequest {
   limit: number;
 }
 
+const TOP: Place = { rank: Number.MAX_SAFE_INTEGER, postId: '' };
+
 const isAfter = (rank: SQLiteColumn, postId: SQLiteColumn, place: Place | null) =>
   place ? sql`(${rank}, ${postId}) < (${place.rank}, ${place.postId})` : undefined;
 
@@ -26,13 +28,6 @@ const isLive = sql`not ${entries.deleted}`;
 
 /** Reaches a filter's entries by the index that holds only them. */
 function within(reader: Reader, filter: DiaryFilter): SQL | undefined {
-  if (filter.kind === 'notes') {
-    const annotated = reader
-      .select({ id: annotations.diaryEntryId })
-      .from(annotations)
-      .where(eq(annotations.deleted, false));
-    return and(inArray(entries.id, annotated), isLive);
-  }
   if (filter.kind === 'anniversary')
     return sql`${entries.postId} in (
       select ${entries.postId} from ${spansOf(filter.day)} cross join ${entries}
@@ -53,6 +48,15 @@ export function listPlaces(
       .innerJoin(entries, and(eq(entries.postId, postId), isLive))
       .where(and(eq(collectionId, filter.id), eq(deleted, false), isAfter(addedAt, postId, after)))
       .orderBy(desc(addedAt), desc(postId))
+      .limit(limit);
+  }
+  if (filter.kind === 'notes') {
+    const { archivedAt, postId } = annotatedEntries;
+    return reader
+      .select({ rank: archivedAt, postId })
+      .from(annotatedEntries)
+      .where(isAfter(archivedAt, postId, after ?? TOP))
+      .orderBy(desc(archivedAt), desc(postId))
       .limit(limit);
   }
   const { archivedAt, postId } = entries;

@@ -4,6 +4,7 @@ import { keepingCounts } from '../collections/counts';
 import type { Transaction } from '../database';
 import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
 import { searchBacklog } from '../schema/diarySearch';
+import { relistAnnotated } from './annotated';
 import { trackImages } from './images';
 
 // Every change to an entry or an annotation comes through here, which keeps the image rows, the
@@ -29,6 +30,7 @@ async function touchEntries(tx: Transaction, entryIds: readonly string[]) {
     searchBacklog,
     entryIds.map((entryId) => ({ entryId })),
   );
+  await relistAnnotated(tx, entryIds);
   tx.announce('entry', entryIds);
   tx.announce('diary');
 }

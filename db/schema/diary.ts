@@ -49,6 +49,13 @@ export const annotations = sqliteTable(
   ],
 );
 
+/** The live entries that have a live annotation, in the diary's order. It never syncs. */
+export const annotatedEntries = sqliteTable(
+  'annotated_entries',
+  { entryId: text().primaryKey(), archivedAt: integer().notNull(), postId: text().notNull() },
+  (table) => [index('annotated_by_time').on(table.archivedAt, table.postId)],
+);
+
 export type Entry = typeof entries.$inferSelect;
 export type Annotation = typeof annotations.$inferSelect;
 
