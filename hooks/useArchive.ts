@@ -1,14 +1,12 @@
 import { useMemo } from 'react';
-import { useDispatch } from 'react-redux';
 import type { Post } from '@/lib/post/types';
 import { i18n } from '@/locales/i18n';
 import { archiveApi } from '@/store/archive';
 import { confirm, overlays, showFailure, showToast, TOAST_MS, type Action } from '@/store/overlays';
-import type { Store } from '@/store/store';
 import { useGo } from './useGo';
+import { useRun, type Run } from './useRun';
 
 const HOLD_MS = TOAST_MS + 1500;
-const UNTRACKED = { track: false };
 
 const { archivePost, undoArchive, unarchivePost, undoUnarchive, deleteEntry } =
   archiveApi.endpoints;
@@ -18,16 +16,16 @@ const undoBy = (work: () => Promise<unknown>): Action => ({
   onPress: () => void work().catch(showFailure),
 });
 
-function createActions(dispatch: Store['dispatch'], go: ReturnType<typeof useGo>) {
+function createActions(run: Run, go: ReturnType<typeof useGo>) {
   async function archive(post: Post) {
-    const saving = dispatch(archivePost.initiate({ post, holdMs: HOLD_MS }, UNTRACKED)).unwrap();
+    const saving = run(archivePost, { post, holdMs: HOLD_MS });
     // The toast does not wait for the disk. A failure takes its place.
     showToast({
       text: i18n.t('diary.archived'),
       icon: 'bookmark',
       action: undoBy(async () => {
         const done = await saving;
-        return done && dispatch(undoArchive.initiate(done, UNTRACKED)).unwrap();
+        return done && run(undoArchive, done);
       }),
     });
     if (await saving) return;
@@ -43,18 +41,18 @@ function createActions(dispatch: Store['dispatch'], go: ReturnType<typeof useGo>
       label: i18n.t('diary.remove.action'),
     });
     if (!sure) return false;
-    await dispatch(deleteEntry.initiate(postId, UNTRACKED)).unwrap();
+    await run(deleteEntry, postId);
     showToast({ text: i18n.t('diary.remove.done'), icon: 'trash' });
     return true;
   }
 
   async function unarchive({ firstId }: Post) {
-    const done = await dispatch(unarchivePost.initiate(firstId, UNTRACKED)).unwrap();
+    const done = await run(unarchivePost, firstId);
     if (!done) return remove(firstId);
     showToast({
       text: i18n.t('diary.unarchived'),
       icon: 'bookmark-outline',
-      action: undoBy(() => dispatch(undoUnarchive.initiate(done, UNTRACKED)).unwrap()),
+      action: undoBy(() => run(undoUnarchive, done)),
     });
   }
 
@@ -67,7 +65,7 @@ function createActions(dispatch: Store['dispatch'], go: ReturnType<typeof useGo>
 
 /** Keeps posts and lets them go. It follows no state, so it never re-renders its caller. */
 export function useArchive() {
-  const dispatch = useDispatch<Store['dispatch']>();
+  const run = useRun();
   const go = useGo();
-  return useMemo(() => createActions(dispatch, go), [dispatch, go]);
+  return useMemo(() => createActions(run, go), [run, go]);
 }

@@ -11,6 +11,13 @@ export const userStamp = (writer: Writer, previous?: { updatedAt: number } | nul
   unsent: true,
 });
 
+/** A record's next version, as changed by the user. */
+export const revised = <Row extends { updatedAt: number }>(
+  writer: Writer,
+  row: Row,
+  changes: Partial<Row>,
+): Row => ({ ...row, ...changes, ...userStamp(writer, row) });
+
 /** Stamps an automatic creation so that every user action beats it. */
 export const automaticStamp = (writer: Writer) => ({
   updatedAt: 0,

@@ -29,13 +29,3 @@ export function perAccount<T>(create: (context: AccountContext) => T) {
     return made.get(context.db) as T;
   };
 }
-
-/** Calls `listener` whenever the device reconnects or the app returns to the foreground. */
-export function onWake(context: AccountContext, listener: () => void): void {
-  for (const state of [context.online, context.foreground]) {
-    const stop = state.subscribe(() => {
-      if (state.get()) listener();
-    });
-    context.signal.addEventListener('abort', stop);
-  }
-}

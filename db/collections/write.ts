@@ -1,6 +1,6 @@
 import { getTableColumns } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
-import { entryIdOf, userStamp, type Writer } from '@/lib/records';
+import { entryIdOf, revised, type Writer } from '@/lib/records';
 import { insertMany, isAmong } from '../bulk';
 import type { Transaction } from '../database';
 import {
@@ -73,7 +73,7 @@ export async function takeOutOfCollections(
   const live = rows.filter((row) => !row.deleted);
   await putItems(
     tx,
-    live.map((row) => ({ ...row, ...userStamp(writer, row), deleted: true })),
+    live.map((row) => revised(writer, row, { deleted: true })),
   );
 }
 

@@ -1,4 +1,4 @@
-import { entryIdOf, userStamp, type Writer } from '@/lib/records';
+import { entryIdOf, revised, type Writer } from '@/lib/records';
 import { takeOutOfCollections } from '../collections/write';
 import type { Transaction } from '../database';
 import type { Annotation } from '../schema/diary';
@@ -6,13 +6,8 @@ import { dropDrafts } from './drafts';
 import { annotationsOf, entriesOf } from './read';
 import { putAnnotations, putEntries } from './write';
 
-export const tombstoneOf = (writer: Writer, annotation: Annotation): Annotation => ({
-  ...annotation,
-  ...userStamp(writer, annotation),
-  deleted: true,
-  body: null,
-  imageSyncKey: null,
-});
+export const tombstoneOf = (writer: Writer, annotation: Annotation): Annotation =>
+  revised(writer, annotation, { deleted: true, body: null, imageSyncKey: null });
 
 /**
  * Deletes these posts' entries, with the annotations and memberships that this device can see.
@@ -23,12 +18,7 @@ export async function deleteEntries(tx: Transaction, writer: Writer, postIds: re
   const live = (await entriesOf(tx, postIds)).filter((entry) => !entry.deleted);
   await putEntries(
     tx,
-    live.map((entry) => ({
-      ...entry,
-      ...userStamp(writer, entry),
-      deleted: true,
-      heldUntil: null,
-    })),
+    live.map((entry) => revised(writer, entry, { deleted: true, heldUntil: null })),
   );
   const annotations = await annotationsOf(tx, entryIds);
   await putAnnotations(

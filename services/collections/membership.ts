@@ -1,6 +1,6 @@
 import { findItems } from '@/db/collections/read';
 import { putItems } from '@/db/collections/write';
-import { membershipIdOf, userStamp } from '@/lib/records';
+import { membershipIdOf, revised, userStamp } from '@/lib/records';
 import type { AccountContext } from '../context';
 
 export interface Membership {
@@ -24,7 +24,7 @@ const setRemoved =
   (context: AccountContext, { collectionId, postId }: Membership) =>
     context.db.write(async (tx) => {
       const [item] = await findItems(tx, [membershipIdOf(collectionId, postId)]);
-      if (item) await putItems(tx, [{ ...item, deleted, ...userStamp(context, item) }]);
+      if (item) await putItems(tx, [revised(context, item, { deleted })]);
     });
 
 /** The post stays in the diary, and no run brings it back to this collection. */

@@ -4,7 +4,7 @@ import type { Reader } from '@/db/database';
 import { annotationsOf, entriesOf, membershipsOf } from '@/db/diary/read';
 import { deleteEntries } from '@/db/diary/tombstones';
 import type { CollectionItem } from '@/db/schema/collections';
-import { entryIdOf, userStamp } from '@/lib/records';
+import { entryIdOf, revised } from '@/lib/records';
 import { isImported } from '@/lib/transfer/imports';
 import type { AccountContext } from '../context';
 
@@ -31,19 +31,17 @@ export const deleteCollection = (
   { id, withGathered }: { id: string; withGathered: boolean },
 ) =>
   context.db.write(async (tx) => {
-    const tombstone = <Row extends { updatedAt: number }>(row: Row) => ({
-      ...row,
-      ...userStamp(context, row),
-      deleted: true,
-    });
     const collection = await findCollection(tx, id);
     if (!collection) return;
-    await putCollections(tx, [tombstone(collection)]);
+    await putCollections(tx, [revised(context, collection, { deleted: true })]);
 
     let items: CollectionItem[];
     do {
       items = await someItemsOf(tx, id, BATCH);
-      await putItems(tx, items.map(tombstone));
+      await putItems(
+        tx,
+        items.map((item) => revised(context, item, { deleted: true })),
+      );
       if (withGathered) await deleteEntries(tx, context, await unwanted(tx, items));
     } while (items.length === BATCH);
   });

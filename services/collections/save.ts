@@ -7,7 +7,7 @@ import type { Collection } from '@/db/schema/collections';
 import { problemsWith, ruleKeyOf, tidyName } from '@/lib/collections/rules';
 import type { CollectionSettings } from '@/lib/collections/types';
 import { FailureError } from '@/lib/failure';
-import { userStamp } from '@/lib/records';
+import { revised, userStamp } from '@/lib/records';
 import type { AccountContext } from '../context';
 import { gather } from './gather';
 import { matchTimeline } from './matchTimeline';
@@ -66,8 +66,7 @@ export const setPaused = (
   context.db.write(async (tx) => {
     const previous = await findCollection(tx, id);
     const state = paused ? 'paused' : 'active';
-    if (previous)
-      await putCollections(tx, [{ ...previous, state, ...userStamp(context, previous) }]);
+    if (previous) await putCollections(tx, [revised(context, previous, { state })]);
   });
 
 /** The run that follows Save and Resume. The user asked for it, so the daily budget does not apply. */

@@ -1,4 +1,5 @@
 import { annotations, entries } from '@/db/schema/diary';
+import { DAY } from '@/lib/time';
 import { HOLD_MS, openDiary } from '@/test/support/diary';
 import { makeAuthor, makePhoto, makePost } from '@/test/support/posts';
 import { deleteEntry, unarchivePost, undoArchive, undoUnarchive } from './archive';
@@ -41,7 +42,7 @@ test('archiving again beats the tombstone, even when the clock has gone back', a
   await diary.archive(post);
   await deleteEntry(diary.context, post.id);
   const tombstone = await diary.row(post);
-  diary.clock.time -= 86_400_000;
+  diary.clock.time -= DAY;
   await diary.archive(post);
   expect(await diary.row(post)).toMatchObject({
     deleted: false,

@@ -6,7 +6,7 @@ import { putEntries, removeEntries } from '@/db/diary/write';
 import type { Reader } from '@/db/database';
 import type { Entry } from '@/db/schema/diary';
 import type { Post } from '@/lib/post/types';
-import { entryIdOf, userStamp } from '@/lib/records';
+import { entryIdOf, revised, userStamp } from '@/lib/records';
 import type { AccountContext } from '../context';
 import { keptByHand, newEntry } from './newEntry';
 
@@ -80,16 +80,16 @@ export function unarchivePost(context: AccountContext, postId: string) {
 }
 
 export function undoUnarchive(context: AccountContext, { postId, membershipIds }: Unarchived) {
-  const revived = <Row extends { updatedAt: number }>(row: Row) => ({
-    ...row,
-    ...userStamp(context, row),
-    deleted: false,
-  });
   return context.db.write(async (tx) => {
     const entry = await findEntry(tx, postId);
-    if (entry?.deleted) await putEntries(tx, [revived(entry)]);
+    if (entry?.deleted) await putEntries(tx, [revised(context, entry, { deleted: false })]);
     const memberships = await membershipsOf(tx, [postId]);
-    await putItems(tx, memberships.filter((item) => membershipIds.includes(item.id)).map(revived));
+    await putItems(
+      tx,
+      memberships
+        .filter((item) => membershipIds.includes(item.id))
+        .map((item) => revised(context, item, { deleted: false })),
+    );
   });
 }
 

@@ -8,13 +8,14 @@ import {
 } from '@/db/diary/imageWork';
 import { LARGEST_IMAGE } from '@/lib/diary/snapshot';
 import { pictureUrl } from '@/lib/post/pictures';
+import { DAY } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { wholeReply } from '../session/wholeReply';
 
 const AT_ONCE = 6;
 const REMOVED_AT_ONCE = 25;
 const TIMEOUT_MS = 30_000;
-const RETRY_MS = { first: 15_000, longest: 7 * 24 * 3_600_000 };
+const RETRY_MS = { first: 15_000, longest: 7 * DAY };
 
 async function download(context: AccountContext, { sourceUrl, size }: Image, signal: AbortSignal) {
   // A restored or imported record can name any address, and none but the network's is called.

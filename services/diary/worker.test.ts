@@ -1,4 +1,5 @@
 import { images } from '@/db/schema/diary';
+import { HOUR } from '@/lib/time';
 import { openDiary } from '@/test/support/diary';
 import { makeAuthor, makePhoto, makePost } from '@/test/support/posts';
 import { undoArchive } from './archive';
@@ -54,7 +55,7 @@ test('Case (Images): a picture archived offline is copied on reconnect', async (
   context.online.set(false);
   startDiaryUpkeep(context);
   await diary.archive(post);
-  await jest.advanceTimersByTimeAsync(3_600_000);
+  await jest.advanceTimersByTimeAsync(HOUR);
   expect(network).not.toHaveBeenCalled();
   context.online.set(true);
   await jest.advanceTimersByTimeAsync(10);

@@ -1,6 +1,7 @@
 import { hastenCopies, nextCopyTime } from '@/db/diary/imageWork';
 import { hasBacklog, indexStep } from '@/db/diary/searchIndex';
-import { onWake, type AccountContext } from '../context';
+import type { AccountContext } from '../context';
+import { createAlarm, onCommit, onWake } from '../triggers';
 import { copyPictures, removeUnusedImages } from './pictures';
 
 /** Indexing waits for writes to pause, so that it never slows a sync or an import. */
@@ -13,8 +14,8 @@ const HOPEFUL_FAILURES = 5;
  * Runs a job, never twice at once. The job returns how long to rest before its next run, or null
  * when it has nothing left to do. The returned function sets that time anew.
  */
-function chore({ signal }: AccountContext, job: () => Promise<number | null>) {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+function chore(context: AccountContext, job: () => Promise<number | null>) {
+  const setAlarm = createAlarm(context, () => void run());
   let running: { askedMs: number | null } | null = null;
 
   async function run() {
@@ -26,12 +27,10 @@ function chore({ signal }: AccountContext, job: () => Promise<number | null>) {
   }
 
   function runIn(ms: number) {
-    clearTimeout(timer);
     if (running) running.askedMs = ms;
-    else if (!signal.aborted) timer = setTimeout(run, ms);
+    else setAlarm(ms);
   }
 
-  signal.addEventListener('abort', () => clearTimeout(timer));
   return runIn;
 }
 
@@ -59,10 +58,12 @@ export function startDiaryUpkeep(context: AccountContext): void {
     tendImagesIn(0);
     indexIn(QUIET_MS);
   };
-  db.subscribe((changes) => {
-    if (changes.some(({ type }) => type === 'entry')) tend();
-    else if (changes.some(({ type }) => type === 'image')) tendImagesIn(0);
-  });
+  onCommit(context, ({ type }) => type === 'entry', tend);
+  onCommit(
+    context,
+    ({ type }) => type === 'image',
+    () => tendImagesIn(0),
+  );
   onWake(context, () => {
     woke = true;
     tend();

@@ -4,6 +4,7 @@ import { MOST_PROFILES } from '@/db/profiles/write';
 import { clearTimelines, forgetPost } from '@/db/timeline/write';
 import { bucketsOf } from '@/lib/insights/charts';
 import { listedId } from '@/lib/post/facts';
+import { MINUTE } from '@/lib/time';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { loadProfile } from './load';
 
@@ -38,25 +39,29 @@ test('a profile reads one page, its charts the rest, and reopening only what is 
   expect(x.network.calls().filter((call) => call.route !== 'userPosts')).toHaveLength(1);
 });
 
-test('however posting and opening interleave, the sample has no hole and no post is read twice', async () => {
-  let run = 0;
-  const visit = fc.tuple(fc.constantFrom(0, 2, 21, 70, 198), fc.constantFrom(20, 40, 200));
-  await fc.assert(
-    fc.asyncProperty(fc.array(visit, { minLength: 3, maxLength: 6 }), async (visits) => {
-      const { handle } = x.network.addUser({ handle: `potter${run++}` });
-      x.network.clearCalls();
-      for (const [written, wanted] of visits) {
-        write(written, handle);
-        await load(wanted, handle);
-        const ids = await savedIds(handle);
-        expect(ids).toEqual(latestIds(Math.max(wanted, ids.length), handle));
-        expect((await held(handle)).length).toBeLessThanOrEqual(204);
-      }
-      expect(new Set(postsRead()).size).toBe(postsRead().length);
-    }),
-    { seed: 12, numRuns: 12 },
-  );
-}, 60_000);
+test(
+  'however posting and opening interleave, the sample has no hole and no post is read twice',
+  async () => {
+    let run = 0;
+    const visit = fc.tuple(fc.constantFrom(0, 2, 21, 70, 198), fc.constantFrom(20, 40, 200));
+    await fc.assert(
+      fc.asyncProperty(fc.array(visit, { minLength: 3, maxLength: 6 }), async (visits) => {
+        const { handle } = x.network.addUser({ handle: `potter${run++}` });
+        x.network.clearCalls();
+        for (const [written, wanted] of visits) {
+          write(written, handle);
+          await load(wanted, handle);
+          const ids = await savedIds(handle);
+          expect(ids).toEqual(latestIds(Math.max(wanted, ids.length), handle));
+          expect((await held(handle)).length).toBeLessThanOrEqual(204);
+        }
+        expect(new Set(postsRead()).size).toBe(postsRead().length);
+      }),
+      { seed: 12, numRuns: 12 },
+    );
+  },
+  MINUTE,
+);
 
 test('an interrupted sample says that it is partial, and resumes', async () => {
   write(220);
@@ -136,19 +141,23 @@ test('whoever takes over a handle does not inherit its posts', async () => {
   expect(await savedIds()).toEqual([post.id]);
 });
 
-test('few accounts stay saved, and glances push out neither samples nor the user’s own', async () => {
-  async function open(handle, wanted) {
-    write(1, handle);
-    await load(wanted, handle);
-  }
-  await open('wren', 200);
-  for (let n = 0; n <= MOST_PROFILES.sampled; n++) await open(`charted${n}`, 200);
-  for (let n = 0; n <= MOST_PROFILES.glanced; n++) await open(`glanced${n}`, 20);
-  const handles = (await x.account.db.read(recentProfiles)).map((profile) => profile.handle);
-  expect(handles).toHaveLength(MOST_PROFILES.sampled + MOST_PROFILES.glanced + 1);
-  expect(handles.slice(-2)).toEqual(['charted1', 'wren']);
-  expect([await held('charted0'), await held('glanced0')]).toEqual([[], []]);
-}, 60_000);
+test(
+  'few accounts stay saved, and glances push out neither samples nor the user’s own',
+  async () => {
+    async function open(handle, wanted) {
+      write(1, handle);
+      await load(wanted, handle);
+    }
+    await open('wren', 200);
+    for (let n = 0; n <= MOST_PROFILES.sampled; n++) await open(`charted${n}`, 200);
+    for (let n = 0; n <= MOST_PROFILES.glanced; n++) await open(`glanced${n}`, 20);
+    const handles = (await x.account.db.read(recentProfiles)).map((profile) => profile.handle);
+    expect(handles).toHaveLength(MOST_PROFILES.sampled + MOST_PROFILES.glanced + 1);
+    expect(handles.slice(-2)).toEqual(['charted1', 'wren']);
+    expect([await held('charted0'), await held('glanced0')]).toEqual([[], []]);
+  },
+  MINUTE,
+);
 
 test('cached authors are suggested, the most read first', async () => {
   write(2);

@@ -5,8 +5,8 @@ import { addProfilePosts, pruneProfiles, putProfile } from '@/db/profiles/write'
 import { failureOf } from '@/lib/failure';
 import { withPage, type Coverage, type Gap } from '@/lib/insights/coverage';
 import { REFUSALS, SAMPLE_SIZE } from '@/lib/insights/types';
+import { HOUR } from '@/lib/time';
 import { perAccount, type AccountContext } from '../context';
-import type { RangeOptions } from '../network/pages';
 import { fetchUserPosts } from '../network/timelines';
 import { fetchUser, fetchUserByHandle } from '../network/users';
 
@@ -19,7 +19,7 @@ interface Request {
   again?: boolean;
 }
 
-const PROFILE_FRESH_MS = 60 * 60_000;
+const PROFILE_FRESH_MS = HOUR;
 
 const turns = perAccount(() => new Map<string, Mutex>());
 
@@ -51,14 +51,6 @@ async function openProfile(context: AccountContext, { handle, wanted, again }: R
   return { userId: profile.id, coverage };
 }
 
-/** The network can answer with an empty page in the middle of a list. */
-async function fetchSomePosts(context: AccountContext, userId: string, range: RangeOptions) {
-  let page = await fetchUserPosts(context, userId, range);
-  while (page.nextToken && !page.oldestId)
-    page = await fetchUserPosts(context, userId, { ...range, pageToken: page.nextToken });
-  return page;
-}
-
 async function catchUp(context: AccountContext, request: Request) {
   const { handle } = request;
   const wanted = Math.min(request.wanted, SAMPLE_SIZE);
@@ -67,7 +59,7 @@ async function catchUp(context: AccountContext, request: Request) {
   // Each page commits with its coverage, so an interrupted load resumes where it stopped.
   async function readPage(before: Coverage | null, limit: number, gap?: Gap) {
     const range = gap ?? { sinceId: before?.newestId };
-    const page = await fetchSomePosts(context, userId, { ...range, limit });
+    const page = await fetchUserPosts(context, userId, { ...range, limit });
     const coverage = withPage(before, page, gap);
     return context.db.write(async (tx) => {
       await cachePosts(tx, page.related);

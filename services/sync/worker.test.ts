@@ -52,6 +52,14 @@ test('it checks every 20 seconds while showing, once on leaving, and at once on 
   expect(await cyclesIn(0)).toBe(1);
 });
 
+test('leaving syncs even though no timer fires again, as on Android', async () => {
+  const synced = new Promise((resolve) =>
+    syncNow.mockImplementationOnce((_, options) => resolve(options)),
+  );
+  context.foreground.set(false);
+  expect(await synced).toEqual({ routine: false });
+});
+
 test('failures back off to five minutes, whatever changes, until the device reconnects', async () => {
   syncNow.mockRejectedValue(new FailureError({ kind: 'unreachable' }));
   expect(await cyclesIn(1200)).toBeLessThanOrEqual(14);

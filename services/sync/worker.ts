@@ -1,12 +1,14 @@
 import { heldEntries } from '@/db/sync/unsent';
 import { failureOf } from '@/lib/failure';
-import { onWake, type AccountContext } from '../context';
+import { MINUTE } from '@/lib/time';
+import type { AccountContext } from '../context';
+import { createAlarm, onCommit, onTurn, onWake } from '../triggers';
 
 /** Lets a burst of changes share one push, and the first screen load before the engine does. */
 const SOON_MS = 1000;
 const POLL_MS = 20_000;
 const FIRST_RETRY_MS = 4000;
-const LONGEST_RETRY_MS = 300_000;
+const LONGEST_RETRY_MS = 5 * MINUTE;
 
 /** Spread at random, so that devices do not all return together to a server that was down. */
 const backoff = (failures: number) =>
@@ -14,17 +16,11 @@ const backoff = (failures: number) =>
 
 /** Syncs soon after a change, on waking and on leaving, and every so often while the app shows. */
 export function startSyncing(context: AccountContext): void {
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const runIn = createAlarm(context, () => void run());
   let running = false;
   /** Something happened that the next run, not just the next poll, must see to. */
   let wanted = true;
   let failures = 0;
-
-  function runIn(delay: number) {
-    clearTimeout(timer);
-    if (!running && !context.signal.aborted && delay < Infinity)
-      timer = setTimeout(() => void run(), delay);
-  }
 
   async function attempt(routine: boolean): Promise<number> {
     try {
@@ -46,6 +42,8 @@ export function startSyncing(context: AccountContext): void {
   }
 
   async function run() {
+    if (running) return;
+    runIn(Infinity);
     const routine = !wanted;
     wanted = false;
     running = true;
@@ -54,25 +52,23 @@ export function startSyncing(context: AccountContext): void {
     runIn(delay);
   }
 
+  /** With no timer, since Android stops them all as the app leaves the screen. */
   function runAtOnce() {
     wanted = true;
     failures = 0;
-    runIn(0);
+    void run();
   }
 
-  const stops = [
-    context.db.subscribe((changes) => {
-      if (wanted || !changes.some((change) => change.type === 'unsent')) return;
+  onCommit(
+    context,
+    ({ type }) => type === 'unsent' && !wanted,
+    () => {
       wanted = true;
       if (failures === 0) runIn(SOON_MS);
-    }),
-    // Leaving is the last chance to send a change, and the reading position, for a long while.
-    context.foreground.subscribe(() => {
-      if (!context.foreground.get()) runAtOnce();
-    }),
-    () => clearTimeout(timer),
-  ];
-  context.signal.addEventListener('abort', () => stops.forEach((stop) => stop()));
+    },
+  );
+  // Leaving is the last chance to send a change, and the reading position, for a long while.
+  onTurn(context, context.foreground, false, runAtOnce);
   onWake(context, runAtOnce);
   runIn(SOON_MS);
 }

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
+import { MINUTE } from '@/lib/time';
 import { renderApp } from '../support/native';
 import { changeAppState } from '../support/native/fakes/appState';
 import { screenLock } from '../support/native/fakes/localAuthentication';
@@ -38,7 +39,7 @@ test('the app lock keeps out all but the owner, at launch and after time away', 
   await setting(true);
   expect(screenLock.prompts).toBe(0);
 
-  await leaveFor(60_000);
+  await leaveFor(MINUTE);
   await leaveFor(0);
   expect(screenLock.prompts).toBe(1);
   expect(screen.getByText(LOCKED)).toBeVisible();

@@ -2,6 +2,7 @@ import { putItems } from '@/db/collections/write';
 import { findEntry } from '@/db/diary/read';
 import { putEntries } from '@/db/diary/write';
 import { automaticStamp, membershipIdOf } from '@/lib/records';
+import { MINUTE } from '@/lib/time';
 import { saveNote } from '@/services/diary/annotations';
 import { archivePost } from '@/services/diary/archive';
 import { openEntry } from '@/services/diary/entry';
@@ -26,7 +27,7 @@ export async function openDiary(overrides = {}) {
     /** Archives a new post, a minute after the last. */
     async keep(text, rest = {}) {
       const post = makePost({ text, ...rest });
-      clock.time += 60_000;
+      clock.time += MINUTE;
       await archive(post);
       return post;
     },

@@ -1,4 +1,5 @@
-const DAY = 86_400_000;
+import { DAY, HOUR } from '@/lib/time';
+
 const HOURS = [
   7, 8, 8, 9, 12, 13, 13, 17, 18, 19, 20, 20, 21, 21, 21, 21, 22, 22, 22, 23, 0, 10, 16,
 ];
@@ -28,7 +29,7 @@ export function addHabits(network, author, count, now = Date.now()) {
   const other = network.addUser({ handle: 'clay_club', followed: false });
   return network.addPosts(count, (n) => {
     const daysAgo = n % 9 === 0 ? 7 * (n % 13) : Math.floor(n ** 1.7) % 97;
-    const at = aSunday - daysAgo * DAY + HOURS[n % HOURS.length] * 3_600_000 + n * 1000;
+    const at = aSunday - daysAgo * DAY + HOURS[n % HOURS.length] * HOUR + n * 1000;
     const earlier = () => network.addPost({ author: other, text: `Notice ${n}`, at: at - DAY });
     if (n % 8 === 7) return { author, at, repost: earlier() };
     const words = [
