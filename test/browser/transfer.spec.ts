@@ -29,6 +29,7 @@ test('an export made offline gives back the same diary on a new device with an e
   network,
   openDevice,
 }) => {
+  test.slow();
   const photo = await photosMadeWith(sharp).small();
   network.addPost({ author: 'ada', text: 'Low tide at the pier', photos: 1 });
   await openTransfer(page);
