@@ -31,10 +31,13 @@ const DATE_FORMATS = {
 
 export type DateFormat = keyof typeof DATE_FORMATS;
 
+/** Keeps a date in a right-to-left script in one piece, whatever sentence it stands in. */
+const isolated = (text: string) => (/[\u0590-\u08ff]/.test(text) ? `\u2067${text}\u2069` : text);
+
 for (const [name, options] of Object.entries(DATE_FORMATS)) {
   let format: Intl.DateTimeFormat | undefined;
   i18n.services.formatter?.add(name, (time: number) =>
-    (format ??= new Intl.DateTimeFormat(undefined, options)).format(time),
+    isolated((format ??= new Intl.DateTimeFormat(undefined, options)).format(time)),
   );
 }
 

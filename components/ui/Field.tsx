@@ -53,12 +53,12 @@ export function Field({
         </Text>
       )}
       <View
-        className={`flex-row items-center gap-2 rounded-card border bg-card pe-1 ps-4 ${error ? 'border-danger' : calm}`}
+        className={`flex-row items-center gap-2 rounded-card border bg-card ps-4 ${trailing ? 'pe-1' : 'pe-4'} ${error ? 'border-danger' : calm}`}
       >
         {icon && <Icon name={icon} size={18} />}
         <Input
           {...input}
-          className={`flex-1 py-3 pe-3 text-name ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
+          className={`flex-1 py-3 text-name ${input.multiline ? 'min-h-28' : 'min-h-12'}`}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
