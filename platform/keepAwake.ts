@@ -1,4 +1,5 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { quietly } from '@/lib/quietly';
 
 const TAG = 'long-job';
 
@@ -8,6 +9,6 @@ export async function keepingAwake<Result>(work: Promise<Result>): Promise<Resul
   try {
     return await work;
   } finally {
-    awake.then(() => deactivateKeepAwake(TAG)).catch(() => {});
+    quietly(awake.then(() => deactivateKeepAwake(TAG)));
   }
 }

@@ -40,8 +40,6 @@ interface NetworkOptions {
   limitedReach?: boolean;
 }
 
-export type Network = Awaited<ReturnType<typeof startNetwork>>;
-
 const onLoopback = (uri: string) => /^http:\/\/(127\.0\.0\.1|localhost)(:\d+)?\//.test(uri);
 
 /** Starts a stand-in for X, with its API, sign-in page and pictures on one origin. */
