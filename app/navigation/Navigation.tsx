@@ -17,7 +17,6 @@ const Panes = createPaneNavigator();
 // The stack lies over the tabs, which must show through it while it is empty or sliding.
 const CLEAR = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: 'transparent' } };
 const AT_DIARY = { routes: [tabsAt('Diary')] };
-const RAIL_SIDE = layoutDirection === 'rtl' ? 'right' : 'left';
 
 function TabScreens() {
   return (
@@ -26,7 +25,7 @@ function TabScreens() {
       screenOptions={{
         headerShown: false,
         // The phone's bar floats, so it needs no other position, and a change would reset scrolling.
-        tabBarPosition: RAIL_SIDE,
+        tabBarPosition: 'left',
         sceneStyle: { backgroundColor: useColors().page },
       }}
     >
