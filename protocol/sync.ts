@@ -78,6 +78,8 @@ export const pageSchema = z.object({
   /** How far through the account's history the cursor is, from 0 to 1. */
   progress: z.number(),
   purgedThrough: whole,
+  /** Keys that these records name and the server has no bytes for. */
+  missingImages: z.array(tokenSchema),
   /** The last batch accepted from the asking device. */
   receipt: z.nullable(receiptSchema),
   /**

@@ -39,6 +39,7 @@ export async function markUploaded(tx: Transaction, keys: readonly string[]) {
 
 /** The server turned out to lack these. Those whose bytes are here are uploaded again. */
 export async function uploadAgain(tx: Transaction, keys: readonly string[]) {
+  if (keys.length === 0) return;
   await tx
     .update(images)
     .set({ uploaded: false })

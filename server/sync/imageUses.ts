@@ -1,5 +1,7 @@
+import type { SelectQueryBuilder } from 'kysely';
 import type { Envelope } from '@/protocol/sync';
 import type { Store } from '../store';
+import type { Tables } from '../store/tables';
 
 /** Keeps a statement under either database's limit on parameters. */
 const USES_PER_INSERT = 5000;
@@ -13,18 +15,27 @@ export async function noteImageUses(tx: Store, account_id: string, records: read
   while (uses.length > 0)
     await tx.insertInto('sync_image_uses').values(uses.splice(0, USES_PER_INSERT)).execute();
 
-  const missing = await tx
+  return missingImages(
+    tx,
+    account_id,
+    records.map(({ id }) => id),
+  );
+}
+
+/** The keys that these records name and that have no bytes here. */
+export async function missingImages(
+  store: Store,
+  accountId: string,
+  recordIds: string[] | SelectQueryBuilder<Tables, 'sync_records', { id: string }>,
+) {
+  const missing = await store
     .selectFrom('sync_image_uses as use')
     .leftJoin('sync_images as image', (join) =>
       join.onRef('image.account_id', '=', 'use.account_id').onRef('image.key', '=', 'use.key'),
     )
     .select('use.key')
-    .where('use.account_id', '=', account_id)
-    .where(
-      'use.record_id',
-      'in',
-      records.map(({ id }) => id),
-    )
+    .where('use.account_id', '=', accountId)
+    .where('use.record_id', 'in', recordIds)
     .where('image.key', 'is', null)
     .execute();
   return missing.map(({ key }) => key);

@@ -2,6 +2,7 @@ import type { Page, PullQuery, Receipt } from '@/protocol/sync';
 import type { Store } from '../store';
 import { emptyAccount } from './account';
 import { formatCursor, historyOf, parseCursor, resetFor } from './cursor';
+import { missingImages } from './imageUses';
 
 const PAGE_RECORDS = 1000;
 const PAGE_BYTES = 2 * 1024 * 1024;
@@ -43,7 +44,8 @@ async function readRecords(store: Store, accountId: string, after: number, head:
   );
   const seq = overflow ? overflow.seq - 1 : head;
   const rows = await upTo(seq).select('envelope').execute();
-  return { seq, envelopes: rows.map((row) => row.envelope) };
+  const missing = await missingImages(store, accountId, upTo(seq).select('id'));
+  return { seq, envelopes: rows.map((row) => row.envelope), missing };
 }
 
 /** A `Page` as JSON. Envelopes are stored as JSON too, and go out without being parsed. */
@@ -55,8 +57,8 @@ export async function pull(store: Store, accountId: string, query: PullQuery): P
   const from = given && !reset ? given : { seq: 0, floor: head };
 
   const idle = from.seq === head;
-  const { seq, envelopes } = idle
-    ? { seq: head, envelopes: [] }
+  const { seq, envelopes, missing } = idle
+    ? { seq: head, envelopes: [], missing: [] }
     : await readRecords(store, accountId, from.seq, head);
   const account = idle ? before : await readAccount(store, accountId, query.device);
   // A purge between these reads may have taken a tombstone that this page should carry.
@@ -68,6 +70,7 @@ export async function pull(store: Store, accountId: string, query: PullQuery): P
     more: seq < account.head,
     progress: seq < account.head ? seq / account.head : 1,
     purgedThrough,
+    missingImages: missing,
     receipt: account.receipt ? (JSON.parse(account.receipt) as Receipt) : null,
     reset,
   };

@@ -1,4 +1,5 @@
 import type { Transaction } from '@/db/database';
+import { uploadAgain } from '@/db/sync/images';
 import { beginFullPull, confirm, endFullPull, markLost, repair } from '@/db/sync/repair';
 import { fullPullProgress, syncCursor } from '@/db/sync/state';
 import { KINDS, WRITES, type Kind, type LocalRecord, type Rows } from '@/db/sync/tables';
@@ -43,6 +44,7 @@ async function applyPage(tx: Transaction, writer: Writer, page: Page, first: boo
 
   const records = page.records.map(fromEnvelope);
   for (const kind of KINDS) await merge(tx, kind, records);
+  await uploadAgain(tx, page.missingImages);
   if (full)
     await confirm(
       tx,

@@ -6,6 +6,7 @@ const HALF_DONE = {
   more: true,
   progress: 0.42,
   purgedThrough: 0,
+  missingImages: [],
   receipt: null,
   reset: null,
 };

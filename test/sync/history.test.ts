@@ -102,6 +102,26 @@ describe('a restored server', () => {
     expect(await envelopesOf(phone)).toEqual(await envelopesOf(tablet));
   });
 
+  test('gets a photo from the device that has it, when another has pushed its annotation', async ({
+    world,
+    phone,
+    tablet,
+  }) => {
+    const post = await keep(phone, 'Kiln');
+    await sync(phone, tablet);
+    const backup = await world.backUp();
+    await savePhoto(phone, { postId: post.id, bytes: Uint8Array.of(1, 2, 3) });
+    world.server.fail('push', { drop: true, after: true, times: 1 });
+    world.server.fail('download', { drop: true, times: 1 });
+    for (const device of [phone, tablet]) await expect(sync(device)).rejects.toThrow('unreachable');
+
+    await world.restore(backup);
+    await sync(tablet, phone);
+    await world.pass(DAY);
+    await sync(tablet);
+    expect([...tablet.images.files.values()]).toEqual([Uint8Array.of(1, 2, 3)]);
+  });
+
   test('does not bring back what was deleted after the backup', async ({
     world,
     phone,
