@@ -1,7 +1,14 @@
 import { sessionFor } from '@/test/support/backend';
 import { buildServer, spawnServer } from '@/test/support/serverProcess';
 import { createStorage } from '@/test/support/stores';
-import { admitDevices, download, envelope, pullAll, pushRaw, upload } from '@/test/support/syncCalls';
+import {
+  admitDevices,
+  download,
+  envelope,
+  pullAll,
+  pushRaw,
+  upload,
+} from '@/test/support/syncCalls';
 
 const KILLS = Number(process.env.KILLS ?? 5);
 const WRITERS = [0, 1, 2, 3];

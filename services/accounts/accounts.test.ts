@@ -100,17 +100,15 @@ test('signing out cancels running calls, and clears cached posts and messages', 
   const device = await servers.device().signIn();
   await device.context().db.write(async (tx) => {
     await cachePosts(tx, [makePost()]);
-    await tx
-      .insert(messages)
-      .values({
-        id: '1',
-        conversationId: '1-2',
-        senderId: '2',
-        createdAt: 1,
-        entities: [],
-        media: [],
-        text: 'Hello',
-      });
+    await tx.insert(messages).values({
+      id: '1',
+      conversationId: '1-2',
+      senderId: '2',
+      createdAt: 1,
+      entities: [],
+      media: [],
+      text: 'Hello',
+    });
   });
   servers.network.fail('me', { delay: 300, times: 1 });
   const running = askNetwork(device).catch(({ message }) => message);
