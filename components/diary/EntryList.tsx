@@ -12,8 +12,6 @@ import { ErrorState, Loading } from '../ui/Loaded';
 import { SectionTitle } from '../ui/Section';
 import { EntryCard } from './EntryCard';
 
-const FILL = { flexGrow: 1 };
-
 interface Props {
   filter: DiaryFilter;
   query?: string;
@@ -64,7 +62,6 @@ export function EntryList({ filter, query = '', header, empty, renderFooter }: P
       )}
       onEndReached={() => hasNextPage && void fetchNextPage()}
       onEndReachedThreshold={2}
-      contentContainerStyle={rows.length === 0 ? FILL : undefined}
       ListHeaderComponent={
         <>
           {header}

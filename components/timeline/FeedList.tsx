@@ -59,10 +59,14 @@ export function FeedList({
 
   const newestFirst = filter.groupBy === 'none' && !filter.oldestFirst;
 
-  const loadAhead = ({ index }: { index: number }) =>
-    void primeAround(context, rows, Math.round(index / BLOCK) * BLOCK, 2 * BLOCK);
+  const block = useRef(-1);
+  function loadAhead({ index }: { index: number }) {
+    const reached = Math.round(index / BLOCK);
+    if (reached !== block.current) void primeAround(context, rows, reached * BLOCK, 2 * BLOCK);
+    block.current = reached;
+  }
   useEffect(() => {
-    void primeAround(context, rows, list.current?.getState().start ?? 0, BLOCK);
+    void primeAround(context, rows, list.current?.getState().start ?? 0, 2 * BLOCK);
   }, [context, rows]);
 
   const jumpTo = (key: string) =>
