@@ -6,6 +6,8 @@ import type { Reading } from '@/services/timeline/reading';
 const SETTLE_MS = 120;
 /** Rounding moves a list by a pixel or so as its rows are measured. */
 const JITTER = 2;
+/** This much of a row's foot is only its margin, so the post has not been seen. */
+const SLIVER = 16;
 
 /** How far a row's top is below the top of the list. */
 const offsetOf = (list: LegendListRef, key: string) =>
@@ -17,7 +19,7 @@ function postsInView(list: LegendListRef): Row[] {
   if (start === undefined) return [];
   return (data as Row[])
     .slice(start, end + 1)
-    .filter((row) => isPostRow(row) && offsetOf(list, row) + (sizes.get(row) ?? 0) > JITTER);
+    .filter((row) => isPostRow(row) && offsetOf(list, row) + (sizes.get(row) ?? 0) > SLIVER);
 }
 
 /** List props that record the reader's place whenever scrolling comes to rest. */

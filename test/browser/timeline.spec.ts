@@ -72,6 +72,11 @@ test('new posts do not move the list even at its very top', async ({ page, netwo
   await press(page, 'Refresh');
   await expect(page.getByRole('button', { name: '3 new' })).toBeVisible();
   await expectAt(page, 'Post 20.', top);
+
+  // The margin under post 21 is in view, and must not count as seeing it.
+  await press(page, 'Mentions', 'tab');
+  await press(page, 'Home', 'tab');
+  await expect(page.getByRole('button', { name: '3 new' })).toBeVisible();
 });
 
 test('the place survives another feed, a filter that hides it, and rotation', async ({
