@@ -27,7 +27,10 @@ export async function swipe(row: Locator, direction: 'left' | 'right') {
 
 /** Cuts the connection once the app has installed itself, so that the page can still reload. */
 export async function goOffline(page: Page) {
-  await page.waitForFunction(() => navigator.serviceWorker.controller !== null);
+  // A page that loads just as the worker activates is never claimed, so its controller is no sign.
+  await expect
+    .poll(() => page.evaluate(async () => (await navigator.serviceWorker.ready).active.state))
+    .toBe('activated');
   await page.context().setOffline(true);
 }
 
