@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { CollectionCard } from '@/components/collections/CollectionCard';
 import { Body } from '@/components/ui/Body';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { Loaded } from '@/components/ui/Loaded';
 import { MainButton } from '@/components/ui/MainButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useGo } from '@/hooks/useGo';
 import { useCollectionsQuery } from '@/store/collections';
@@ -22,14 +22,7 @@ export default function CollectionsScreen() {
     <Screen
       title={t('collections.title')}
       subtitle={t('collections.subtitle')}
-      actions={
-        <IconButton
-          icon="refresh"
-          label={t('common.refresh')}
-          busy={refreshing}
-          onPress={refresh}
-        />
-      }
+      actions={<RefreshButton busy={refreshing} onPress={refresh} />}
     >
       <MainButton icon="add" label={t('collections.new')} onPress={() => go('CollectionEditor')} />
       <Loaded query={query}>

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { DiscussionList } from '@/components/discussion/DiscussionList';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { ErrorState, Loading } from '@/components/ui/Loaded';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useDiscussion, type DiscussionState } from '@/hooks/useDiscussion';
 import { useLookup } from '@/hooks/useLookup';
@@ -34,14 +34,7 @@ export default function PostScreen({ id }: { id: string }) {
   return (
     <Screen
       title={t('discussion.title')}
-      actions={
-        <IconButton
-          icon="refresh"
-          label={t('common.refresh')}
-          busy={state.loading}
-          onPress={state.refresh}
-        />
-      }
+      actions={<RefreshButton busy={state.loading} onPress={state.refresh} />}
     >
       <Content id={id} state={state} />
     </Screen>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { SearchResults } from '@/components/search/SearchResults';
 import { RecentSearches } from '@/components/search/RecentSearches';
 import { SearchField } from '@/components/ui/Field';
-import { IconButton } from '@/components/ui/IconButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
@@ -35,11 +35,7 @@ export default function SearchScreen({ query = '' }: { query?: string }) {
     <Screen
       title={t('discussion.search.title')}
       subtitle={t('discussion.search.subtitle')}
-      actions={
-        text !== '' && (
-          <IconButton icon="refresh" label={t('common.refresh')} onPress={() => submit(text)} />
-        )
-      }
+      actions={text !== '' && <RefreshButton onPress={() => submit(text)} />}
     >
       <SearchField
         label={t('discussion.search.field')}

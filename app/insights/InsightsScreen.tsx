@@ -8,6 +8,7 @@ import { RevealChart } from '@/components/insights/useChartAnchor';
 import { Body } from '@/components/ui/Body';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useAccount } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
@@ -38,14 +39,7 @@ export default function InsightsScreen() {
     <Screen
       title={t('insights.title')}
       subtitle={t(isMine ? 'insights.yourHabits' : 'insights.theirHabits')}
-      actions={
-        <IconButton
-          icon="refresh"
-          label={t('common.refresh')}
-          busy={state.loading}
-          onPress={state.refresh}
-        />
-      }
+      actions={<RefreshButton busy={state.loading} onPress={state.refresh} />}
     >
       <Body key={handle} ref={scroller} className="max-w-5xl p-3">
         <View ref={content} collapsable={false} className="gap-3">

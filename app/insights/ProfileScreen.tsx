@@ -10,6 +10,7 @@ import { Withheld } from '@/components/profile/Withheld';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { ErrorState, Loading } from '@/components/ui/Loaded';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { useAccount } from '@/hooks/useAccount';
@@ -54,12 +55,7 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
             label={t('insights.profile.onNetwork')}
             onPress={openOnNetwork}
           />
-          <IconButton
-            icon="refresh"
-            label={t('common.refresh')}
-            busy={state.loading}
-            onPress={state.refresh}
-          />
+          <RefreshButton busy={state.loading} onPress={state.refresh} />
         </>
       }
     >

@@ -13,6 +13,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { AboveKeyboard } from '@/components/ui/keyboard';
 import { List } from '@/components/ui/List';
 import { ErrorState } from '@/components/ui/Loaded';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/useConversation';
 import { useGo } from '@/hooks/useGo';
@@ -43,12 +44,7 @@ function Conversation({ id }: { id: string }) {
               onPress={() => go('Profile', { handle })}
             />
           ) : null}
-          <IconButton
-            icon="refresh"
-            label={t('common.refresh')}
-            busy={refreshing}
-            onPress={refresh}
-          />
+          <RefreshButton busy={refreshing} onPress={refresh} />
         </>
       }
     >

@@ -6,10 +6,10 @@ import { InboxFailure } from '@/components/messages/InboxFailure';
 import { NoAccess } from '@/components/messages/NoAccess';
 import { Banner } from '@/components/ui/Banner';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
 import { ErrorState, Loaded, Loading } from '@/components/ui/Loaded';
 import { MainButton } from '@/components/ui/MainButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useOnline } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
@@ -62,14 +62,7 @@ export default function MessagesScreen() {
     <Screen
       title={t('messages.title')}
       subtitle={unread ? t('messages.unread', { count: unread }) : t('messages.subtitle')}
-      actions={
-        <IconButton
-          icon="refresh"
-          label={t('common.refresh')}
-          busy={refreshing}
-          onPress={refresh}
-        />
-      }
+      actions={<RefreshButton busy={refreshing} onPress={refresh} />}
     >
       <FailedSends />
       {failure && shown > 0 && <InboxFailure failure={failure} onRetry={refresh} />}

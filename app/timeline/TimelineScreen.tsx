@@ -8,6 +8,7 @@ import { FiltersSheet } from '@/components/timeline/FiltersSheet';
 import { useFeedRefresh } from '@/components/timeline/useFeedRefresh';
 import { IconButton } from '@/components/ui/IconButton';
 import { MainButton } from '@/components/ui/MainButton';
+import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { Segments } from '@/components/ui/Segments';
 import { LimitBanner } from '@/components/usage/LimitBanner';
@@ -47,12 +48,7 @@ export default function TimelineScreen() {
       subtitle={t('post.handle', { handle: user.handle })}
       actions={
         <>
-          <IconButton
-            icon="refresh"
-            label={t('common.refresh')}
-            busy={refresh.busy}
-            onPress={refresh.press}
-          />
+          <RefreshButton busy={refresh.busy} onPress={refresh.press} />
           <IconButton icon="ellipsis-horizontal" label={t('common.more')} onPress={openMenu} />
           {!wide && (
             <IconButton
