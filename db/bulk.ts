@@ -46,3 +46,14 @@ export async function insertMany<Table extends SQLiteTable>(
         on conflict do ${sql.raw(changes ? `update set ${changes}` : 'nothing')}`,
   );
 }
+
+/** Inserts whole rows. One that is already there is replaced. */
+export function putMany<Table extends SQLiteTable>(
+  tx: Transaction,
+  table: Table,
+  rows: readonly Table['$inferInsert'][],
+): Promise<void> {
+  const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
+  const changeable = columns.flatMap(([key, column]) => (column.primary ? [] : key));
+  return insertMany(tx, table, rows, changeable);
+}

@@ -1,7 +1,5 @@
-import { getTableColumns } from 'drizzle-orm';
-import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import { entryIdOf, revised, type Writer } from '@/lib/records';
-import { insertMany, isAmong } from '../bulk';
+import { isAmong, putMany } from '../bulk';
 import type { Transaction } from '../database';
 import {
   collectionItems,
@@ -16,20 +14,6 @@ import { keepingCounts } from './counts';
 
 const distinct = (values: string[]) => [...new Set(values)];
 
-function replaceRows<Table extends SQLiteTable>(
-  tx: Transaction,
-  table: Table,
-  rows: readonly Table['$inferInsert'][],
-) {
-  const columns = Object.values(getTableColumns(table)).filter((column) => !column.primary);
-  return insertMany(
-    tx,
-    table,
-    rows,
-    columns.map((column) => column.name),
-  );
-}
-
 function announceItems(tx: Transaction, rows: readonly CollectionItem[]) {
   tx.announce('collection');
   tx.announce('entry', distinct(rows.map((row) => entryIdOf(row.postId))));
@@ -38,7 +22,7 @@ function announceItems(tx: Transaction, rows: readonly CollectionItem[]) {
 
 export async function putCollections(tx: Transaction, rows: readonly Collection[]) {
   if (rows.length === 0) return;
-  await replaceRows(tx, collections, rows);
+  await putMany(tx, collections, rows);
   await forgetRuns(
     tx,
     rows.flatMap((row) => (row.deleted ? row.id : [])),
@@ -50,13 +34,13 @@ export async function putCollections(tx: Transaction, rows: readonly Collection[
 export async function putItems(tx: Transaction, rows: readonly CollectionItem[]) {
   if (rows.length === 0) return;
   const postIds = distinct(rows.map((row) => row.postId));
-  await keepingCounts(tx, postIds, () => replaceRows(tx, collectionItems, rows));
+  await keepingCounts(tx, postIds, () => putMany(tx, collectionItems, rows));
   announceItems(tx, rows);
   if (rows.some((row) => row.unsent)) tx.announce('unsent');
 }
 
 export async function putRuns(tx: Transaction, rows: readonly CollectionRun[]) {
-  await replaceRows(tx, collectionRuns, rows);
+  await putMany(tx, collectionRuns, rows);
   tx.announce('collection');
 }
 

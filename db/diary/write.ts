@@ -1,5 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
-import { insertMany, isAmong } from '../bulk';
+import { insertMany, isAmong, putMany } from '../bulk';
 import { keepingCounts } from '../collections/counts';
 import type { Transaction } from '../database';
 import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
@@ -9,12 +8,6 @@ import { trackImages } from './images';
 
 // Every change to an entry or an annotation comes through here, which keeps the image rows, the
 // search index and the screens in step. Each call is a few statements, however many rows it has.
-
-const changeable = <Row>(columns: Record<keyof Row, unknown>) =>
-  Object.keys(columns).filter((name) => name !== 'id') as (keyof Row & string)[];
-
-const ENTRY_COLUMNS = changeable<Entry>(getTableColumns(entries));
-const ANNOTATION_COLUMNS = changeable<Annotation>(getTableColumns(annotations));
 
 const idsOf = (rows: readonly { id: string }[]) => rows.map((row) => row.id);
 
@@ -43,7 +36,7 @@ export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
     .from(entries)
     .where(isAmong(entries.id, idsOf(rows)));
   const postIds = rows.map((row) => row.postId);
-  await keepingCounts(tx, postIds, () => insertMany(tx, entries, rows, ENTRY_COLUMNS));
+  await keepingCounts(tx, postIds, () => putMany(tx, entries, rows));
   await trackImages(
     tx,
     pictureKeysOf(replaced),
@@ -63,7 +56,7 @@ export async function putAnnotations(tx: Transaction, rows: readonly Annotation[
     .select({ imageSyncKey: annotations.imageSyncKey })
     .from(annotations)
     .where(isAmong(annotations.id, idsOf(rows)));
-  await insertMany(tx, annotations, rows, ANNOTATION_COLUMNS);
+  await putMany(tx, annotations, rows);
   await trackImages(
     tx,
     photoKeysOf(replaced),

@@ -1,5 +1,5 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import { insertMany, isAmong } from '../bulk';
+import { sql } from 'drizzle-orm';
+import { isAmong, putMany } from '../bulk';
 import { putCollections, putItems, removeCollections, removeItems } from '../collections/write';
 import type { Transaction } from '../database';
 import { putAnnotations, putEntries, removeAnnotations, removeEntries } from '../diary/write';
@@ -35,10 +35,9 @@ interface Writes<K extends Kind> {
 
 function plainWrites(kind: 'place' | 'foreign'): Writes<typeof kind> {
   const table = TABLES[kind];
-  const columns = Object.keys(getTableColumns(table)) as (keyof Rows[typeof kind])[];
   return {
     async put(tx, rows) {
-      await insertMany(tx, table, rows, columns);
+      await putMany(tx, table, rows);
       tx.announce('sync');
     },
     async remove(tx, ids) {
