@@ -4,6 +4,7 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useAccount';
+import { useLoadable } from '@/hooks/useLoadable';
 import type { Media } from '@/lib/post/types';
 import { Text } from '../ui/Text';
 import { Slide } from './Slide';
@@ -13,7 +14,8 @@ const FILL = { width: '100%', height: '100%' } as const;
 export function Player({ item }: { item: Media }) {
   const { t } = useTranslation();
   const online = useOnline();
-  const player = useVideoPlayer(item.videoUrl, (created) => {
+  const source = useLoadable(item.videoUrl);
+  const player = useVideoPlayer(source, (created) => {
     // The network keeps a GIF as a silent video.
     created.loop = item.kind === 'gif';
     created.muted = item.kind === 'gif';
@@ -27,7 +29,7 @@ export function Player({ item }: { item: Media }) {
     player.play();
   }, [player, status]);
 
-  if (status !== 'error') return <VideoView player={player} playsInline style={FILL} />;
+  if (source && status !== 'error') return <VideoView player={player} playsInline style={FILL} />;
   return (
     <View className="flex-1 items-center justify-center overflow-hidden">
       <Slide item={item} />

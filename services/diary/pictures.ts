@@ -7,6 +7,7 @@ import {
   type Image,
 } from '@/db/diary/imageWork';
 import { LARGEST_IMAGE } from '@/lib/diary/snapshot';
+import { isNetworkMedia } from '@/lib/post/mediaHosts';
 import { pictureUrl } from '@/lib/post/pictures';
 import { DAY } from '@/lib/time';
 import type { AccountContext } from '../context';
@@ -19,8 +20,7 @@ const RETRY_MS = { first: 15_000, longest: 7 * DAY };
 
 async function download(context: AccountContext, { sourceUrl, size }: Image, signal: AbortSignal) {
   // A restored or imported record can name any address, and none but the network's is called.
-  const { origin } = new URL(context.session.config().mediaUrl);
-  if (!sourceUrl?.startsWith(`${origin}/`)) return 'refused';
+  if (!sourceUrl || !isNetworkMedia(sourceUrl, context.session.config().mediaUrl)) return 'refused';
   try {
     const patience = AbortSignal.any([signal, AbortSignal.timeout(TIMEOUT_MS)]);
     const reply = await fetch(pictureUrl(sourceUrl, size), {
