@@ -6,6 +6,8 @@ export const ROUTES = {
   signIn: '/auth/sign-in',
   refresh: '/auth/refresh',
   signOut: '/auth/sign-out',
+  /** `DELETE` erases the session's account. */
+  account: '/api/account',
   /** Followed by the network's own path. */
   passThrough: '/api/network',
   readLater: '/api/read-later',

@@ -4,6 +4,7 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { sql } from 'kysely';
 import { ROUTES } from '@/protocol/routes';
+import { erasureRoutes } from './auth/erasure';
 import { requireSession } from './auth/guard';
 import { authRoutes } from './auth/routes';
 import type { Backend } from './backend';
@@ -67,6 +68,7 @@ export async function buildApp(
       await signedIn.register(passThroughRoutes, backend);
       await signedIn.register(readLaterRoutes, backend);
       await signedIn.register(syncRoutes, backend);
+      await signedIn.register(erasureRoutes, backend);
     });
   });
 

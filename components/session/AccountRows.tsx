@@ -1,13 +1,16 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Row } from '@/components/ui/Row';
-import { useAccount, useAccounts } from '@/hooks/useAccount';
+import { ReturnToWelcome, useAccount, useAccounts } from '@/hooks/useAccount';
 import { confirm, showFailure } from '@/store/overlays';
 import { useSyncStatusQuery } from '@/store/sync';
+import { EraseAccountRow } from './EraseAccountRow';
 
 export function AccountRows() {
   const { t } = useTranslation();
   const accounts = useAccounts();
   const { handle } = useAccount().user;
+  const sessionLost = use(ReturnToWelcome) !== null;
   const { refetch } = useSyncStatusQuery();
 
   async function signOut() {
@@ -20,12 +23,16 @@ export function AccountRows() {
     if (sure) await accounts.signOut();
   }
 
-  async function erase() {
+  async function deleteLocalData() {
     const { waiting: count } = await refetch().unwrap();
+    const sentences = [
+      count > 0 && t('session.deleteLocal.unsent', { count }),
+      t(sessionLost ? 'session.deleteLocal.sessionLost' : 'session.deleteLocal.message'),
+    ];
     const sure = await confirm({
-      label: t('session.erase.label'),
-      title: t('session.erase.title'),
-      message: count > 0 ? t('session.erase.unsent', { count }) : t('session.erase.message'),
+      label: t('session.deleteLocal.label'),
+      title: t('session.deleteLocal.title'),
+      message: sentences.filter(Boolean).join(' '),
     });
     if (sure) await accounts.deleteLocalData();
   }
@@ -43,11 +50,12 @@ export function AccountRows() {
       <Row
         icon="trash"
         tint="danger"
-        label={t('session.erase.label')}
-        hint={t('session.erase.hint')}
+        label={t('session.deleteLocal.label')}
+        hint={t('session.deleteLocal.hint')}
         trailing={null}
-        onPress={() => void erase().catch(showFailure)}
+        onPress={() => void deleteLocalData().catch(showFailure)}
       />
+      <EraseAccountRow />
     </>
   );
 }

@@ -12,6 +12,8 @@ export function SignInPanel({ onOpenDiary }: { onOpenDiary?: () => void }) {
   const { t } = useTranslation();
   const accounts = useAccounts();
   const attempt = useObservable(accounts.attempt);
+  const state = useObservable(accounts.state);
+  const erased = state.status === 'lost' && state.erased;
   const failed = attempt.status === 'failed';
   return (
     <View className="gap-3">
@@ -32,7 +34,10 @@ export function SignInPanel({ onOpenDiary }: { onOpenDiary?: () => void }) {
           </View>
         </View>
       )}
-      {onOpenDiary && !failed && <Banner icon="key" tint="warn" text={t('session.lost')} />}
+      {erased && <Banner icon="checkmark-circle" tint="good" text={t('session.erase.done')} />}
+      {onOpenDiary && !failed && !erased && (
+        <Banner icon="key" tint="warn" text={t('session.lost')} />
+      )}
       <Button
         label={t(failed ? 'common.retry' : 'session.connect')}
         icon={failed ? 'refresh' : 'log-in'}

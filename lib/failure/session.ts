@@ -7,5 +7,7 @@ export type SessionFailure = {
     | 'clientRefused'
     | 'noServer'
     | 'deviceLocked'
-    | 'insecurePage';
+    | 'insecurePage'
+    | 'diaryNotWhole'
+    | 'erasureUnconfirmed';
 };

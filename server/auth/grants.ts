@@ -1,7 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Backend } from '../backend';
 import { Refusal } from '../errors';
-import { requestTokens, type NetworkTokens } from '../network/oauth';
+import { requestTokens, revokeToken, type NetworkTokens } from '../network/oauth';
+import type { Store } from '../store';
 import type { Tables } from '../store/tables';
 
 export interface Grant {
@@ -124,14 +125,22 @@ async function renewUnderLock(backend: Backend, row: GrantRow): Promise<GrantRow
   }
 }
 
+export const deleteGrant = (tx: Store, accountId: string) =>
+  tx.deleteFrom('grants').where('account_id', '=', accountId).returningAll();
+
+/** Tells the network that a deleted grant's tokens are no longer wanted. */
+export async function revokeGrant({ vault, settings }: Backend, row: GrantRow) {
+  for (const column of ['refresh_token', 'access_token'] as const) {
+    const token = vault.open(row[column], row.account_id);
+    if (token) await revokeToken(settings, token);
+  }
+}
+
 /** Revoking the app at the network signs every device out, a stolen one included. */
 function dropRefused({ store }: Backend, row: GrantRow) {
   return store.transaction().execute(async (tx) => {
-    const dropped = await tx
-      .deleteFrom('grants')
-      .where('account_id', '=', row.account_id)
+    const dropped = await deleteGrant(tx, row.account_id)
       .where('generation', '=', row.generation)
-      .returning('account_id')
       .executeTakeFirst();
     if (dropped) await tx.deleteFrom('sessions').where('account_id', '=', row.account_id).execute();
   });

@@ -3,7 +3,8 @@ import { randomUUID } from 'node:crypto';
 import type { Client } from '@/protocol/auth';
 import type { Backend } from '../backend';
 import { hashToken, newToken } from '../crypto';
-import { revokeToken } from '../network/oauth';
+import type { Store } from '../store';
+import { deleteGrant, revokeGrant } from './grants';
 
 export interface Session {
   id: string;
@@ -57,24 +58,21 @@ export async function renewSessionToken({ store, now }: Backend, session: Sessio
   return token;
 }
 
+/** Makes an account's sign-ins, sign-outs and erasure take turns, by writing its row. */
+export const lockAccount = (tx: Store, id: string) =>
+  tx.updateTable('accounts').set({ id }).where('id', '=', id).execute();
+
 /** Ends one device's session. The account's last one takes the network's grant with it. */
-export async function endSession({ store, vault, settings }: Backend, { id, accountId }: Session) {
-  const grant = await store.transaction().execute(async (tx) => {
-    // Writing the account's row makes its sign-ins and sign-outs take turns.
-    await tx.updateTable('accounts').set({ id: accountId }).where('id', '=', accountId).execute();
+export async function endSession(backend: Backend, { id, accountId }: Session) {
+  const grant = await backend.store.transaction().execute(async (tx) => {
+    await lockAccount(tx, accountId);
     await tx.deleteFrom('sessions').where('id', '=', id).execute();
     const others = tx.selectFrom('sessions').select('id').where('account_id', '=', accountId);
-    return tx
-      .deleteFrom('grants')
-      .where('account_id', '=', accountId)
+    return deleteGrant(tx, accountId)
       .where((eb) => eb.not(eb.exists(others)))
-      .returning(['access_token', 'refresh_token'])
       .executeTakeFirst();
   });
-  for (const sealed of grant ? [grant.refresh_token, grant.access_token] : []) {
-    const token = vault.open(sealed, accountId);
-    if (token) await revokeToken(settings, token);
-  }
+  if (grant) await revokeGrant(backend, grant);
 }
 
 export async function endIdleSessions(backend: Backend): Promise<void> {

@@ -36,7 +36,8 @@ export function push(backend: SyncBackend, accountId: string, request: Push): Pr
   return changeAccount(backend.store, accountId, async (tx, account) => {
     if (given && (await resetFor(tx, account, given))) throw new Refusal(409, 'pullFirst');
     const upToDate = given?.seq === account.head;
-    await logStart(tx, account, backend.startedAt);
+    // A first write starts a history of its own, which no cursor from before an erasure fits.
+    await logStart(tx, account, account.start_time === 0 ? backend.now() : backend.startedAt);
 
     const firstSeq = account.head + 1;
     account.head += request.records.length;

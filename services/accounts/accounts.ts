@@ -23,7 +23,9 @@ export function createAccounts(device: Device): Accounts {
   async function open(account: Credentials | null) {
     if (!account) return state.set({ status: 'signedOut' });
     opened = await openAccount(device, account, () => quietly(lose(account)));
-    state.set({ status: account.lost ? 'lost' : 'signedIn', context: opened.context });
+    const { context } = opened;
+    const { lost, erased } = account;
+    state.set(lost ? { status: 'lost', context, erased } : { status: 'signedIn', context });
   }
 
   const close: OpenedAccount['close'] = async (remove) => {
@@ -61,14 +63,16 @@ export function createAccounts(device: Device): Accounts {
       if (['opening', 'failed'].includes(state.get().status)) await launch().catch(fail);
     });
 
-  const leave = (remove: 'caches' | 'everything') =>
+  const leave = (remove: 'caches' | 'everything', { erased = false } = {}) =>
     turns
       .runExclusive(async () => {
         if (!opened) return;
         const { account } = opened;
         await close(remove);
         await revocations.owe(account);
-        await forgetAccount(device);
+        // Forgotten, an erased account's diary would open only by a sign-in, which uploads it again.
+        if (erased) await rememberAccount(device, { ...account, lost: true, erased });
+        else await forgetAccount(device);
       })
       // Welcome follows, or the same account again if a step failed.
       .finally(restore);
@@ -93,6 +97,13 @@ export function createAccounts(device: Device): Accounts {
     },
     signOut: () => leave('caches'),
     deleteLocalData: () => leave('everything'),
+    async erase(options) {
+      const erasing = opened;
+      if (!erasing) return;
+      const { eraseFromServer } = await import('./erase');
+      await eraseFromServer(erasing.context, options);
+      if (opened === erasing) await leave('caches', { erased: true });
+    },
     takeOver: () => device.storageLock.takeOver(),
   };
 }

@@ -7,6 +7,7 @@ import type { SignInPage } from '@/platform/signIn/types';
 import type { StorageLock } from '@/platform/storageLock';
 import type { AccountContext } from '../context';
 import type { Link } from '../session/send';
+import type { EraseOptions } from './erase';
 
 export type AccountState =
   | { status: 'opening' }
@@ -14,8 +15,8 @@ export type AccountState =
   | { status: 'waiting' }
   | { status: 'signedOut' }
   | { status: 'signedIn'; context: AccountContext }
-  /** The network refused the session. The diary still opens. */
-  | { status: 'lost'; context: AccountContext }
+  /** The session was refused, or this device erased the account. The diary still opens. */
+  | { status: 'lost'; context: AccountContext; erased?: boolean }
   | { status: 'failed'; failure: Failure };
 
 export type SignInAttempt = { status: 'none' | 'pending' } | { status: 'failed'; failure: Failure };
@@ -31,6 +32,8 @@ export interface Accounts {
   signOut(): Promise<void>;
   /** Signs out, and removes the account's database and images from this device. */
   deleteLocalData(): Promise<void>;
+  /** Removes the account from the server, which ends every device's session. Each keeps its diary. */
+  erase(options?: EraseOptions): Promise<void>;
   /** Ends `waiting` by having the other tab step aside. */
   takeOver(): void;
 }

@@ -10,6 +10,8 @@ export interface Credentials extends Omit<SessionReply, 'sessionToken'> {
   sessionToken?: string;
   /** The session was refused for good. Only a new sign-in helps. */
   lost?: boolean;
+  /** It was lost because this device erased the account from the server. */
+  erased?: boolean;
 }
 
 interface Owner {
