@@ -85,6 +85,11 @@ export default defineConfig(
       ],
     },
   },
+  // TanStack Virtual is one object that changes, so the browser's list opts out of the compiler.
+  {
+    files: ['components/ui/List/{index.web.tsx,web/useRows.ts}'],
+    rules: { 'react-hooks/incompatible-library': 'off', 'react-hooks/refs': 'off' },
+  },
   // Jest's module factories and fresh module registries work only through `require`.
   { files: TESTS, rules: { '@typescript-eslint/no-require-imports': 'off' } },
 );

@@ -1,5 +1,5 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState } from 'react';
+import type { ListHandle } from '@/components/ui/List/types';
 import { conversationRows } from '@/lib/messages/rows';
 import { useSubmittedQuery } from '@/store/compose';
 import { useMarkConversationReadMutation, useMessageHistoryQuery } from '@/store/messages';
@@ -22,10 +22,10 @@ export function useConversation(id: string) {
   }, [id, upTo, onScreen, markRead]);
 
   const unsent = submitted?.filter((draft) => draft.conversationId === id) ?? [];
-  const list = useRef<LegendListRef>(null);
+  const list = useRef<ListHandle>(null);
   const justSent = unsent.at(-1)?.id;
   useEffect(() => {
-    if (justSent) void list.current?.scrollToEnd({ animated: false });
+    if (justSent) list.current?.scrollToEnd();
   }, [justSent]);
 
   return {

@@ -55,10 +55,7 @@ function Conversation({ id }: { id: string }) {
             <List
               ref={list}
               data={rows}
-              alignItemsAtEnd
-              initialScrollAtEnd
-              maintainScrollAtEnd
-              maintainVisibleContentPosition
+              fromEnd
               estimatedItemSize={72}
               keyExtractor={(row) => row.id}
               renderItem={({ item }) =>
@@ -70,7 +67,6 @@ function Conversation({ id }: { id: string }) {
               }
               onStartReached={showMore}
               ListHeaderComponent={showMore ? null : <HistoryEdge />}
-              contentContainerStyle={{ paddingBottom: 0 }}
             />
           ) : (
             <Body>

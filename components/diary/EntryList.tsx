@@ -1,4 +1,3 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { isSameMonth } from 'date-fns/isSameMonth';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,6 +7,7 @@ import { formatTime } from '@/locales/format';
 import { useDiaryInfiniteQuery } from '@/store/diary';
 import { Banner } from '../ui/Banner';
 import { List } from '../ui/List';
+import type { ListHandle } from '../ui/List/types';
 import { ErrorState, Loading } from '../ui/Loaded';
 import { SectionTitle } from '../ui/Section';
 import { EntryCard } from './EntryCard';
@@ -28,9 +28,9 @@ export function EntryList({ filter, query = '', header, empty, renderFooter }: P
     filter,
     query,
   });
-  const list = useRef<LegendListRef>(null);
+  const list = useRef<ListHandle>(null);
   const view = JSON.stringify([filter, query]);
-  useEffect(() => void list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  useEffect(() => list.current?.scrollToStart(), [view]);
 
   if (error) return <ErrorState error={error} onRetry={refetch} />;
   if (!data) return <Loading />;

@@ -17,10 +17,7 @@ const TABS = ['thread', 'reactions'] as const;
 const PEEK = 1 / 3;
 
 /** Ancestors arrive under the first row, so holding that one still would push the rest away. */
-const HOLD_PLACE = {
-  data: true,
-  shouldRestorePosition: (row: DiscussionRow) => row.type !== 'start',
-};
+const holdsPlace = (row: DiscussionRow) => row.type !== 'start';
 
 interface Props {
   discussion: Discussion;
@@ -68,8 +65,8 @@ export function DiscussionList({ discussion, state }: Props) {
       extraData={state}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.type}
-      initialScrollIndex={opensAt > 0 ? { index: opensAt, viewOffset: height * PEEK } : undefined}
-      maintainVisibleContentPosition={HOLD_PLACE}
+      opening={opensAt > 0 ? { index: opensAt, offset: height * PEEK } : undefined}
+      holdsPlace={holdsPlace}
       refreshing={state.refreshing}
       onRefresh={state.refresh}
       renderItem={({ item }) => (

@@ -1,4 +1,3 @@
-import type { LegendListRef, LegendListRenderItemProps } from '@legendapp/list/react-native';
 import { useEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import type { FeedView } from '@/db/timeline/read';
@@ -10,6 +9,7 @@ import type { TimelineFilter } from '@/lib/timeline/filter';
 import { gapIdOf, nearestRow, openingOf, rowKind, type Feed, type Row } from '@/lib/timeline/rows';
 import { primeAround, useLoadOlderMutation } from '@/store/timeline';
 import { List } from '../ui/List';
+import type { ListHandle } from '../ui/List/types';
 import { Text } from '../ui/Text';
 import { ContinuePill } from './ContinuePill';
 import { FeedEnd } from './FeedEnd';
@@ -45,7 +45,7 @@ export function FeedList({
 }: Props) {
   const context = useAccount();
   const reading = useReading(feed);
-  const list = useRef<LegendListRef>(null);
+  const list = useRef<ListHandle>(null);
   const onScreen = useOnScreen();
   const [opening] = useState(() =>
     openingOf(rows, reading.place(), openAtUnread ? unread.get() : new Set()),
@@ -54,7 +54,7 @@ export function FeedList({
   const cursor = useFeedKeys(list, rows, onScreen);
   const openId = useOpenBeside('Post')?.id;
   const selected = cursor ?? openId;
-  const placeKeeping = usePlaceKeeping(reading, list);
+  const recordPlace = usePlaceKeeping(reading, list);
   const readMarking = useReadMarking(reading, unread, onScreen);
 
   const newestFirst = filter.groupBy === 'none' && !filter.oldestFirst;
@@ -65,27 +65,31 @@ export function FeedList({
     if (reached !== block.current) void primeAround(context, rows, reached * BLOCK, 2 * BLOCK);
     block.current = reached;
   }
+  // A row that is drawn already keeps the callbacks that it was drawn with.
+  const latestRows = useRef(rows);
   useEffect(() => {
-    void primeAround(context, rows, list.current?.getState().start ?? 0, 2 * BLOCK);
+    latestRows.current = rows;
+    const top = rows.indexOf(list.current?.rowsInView()[0]?.key ?? '');
+    void primeAround(context, rows, top, 2 * BLOCK);
   }, [context, rows]);
 
-  const jumpTo = (key: string) =>
-    void list.current?.scrollToKey({ key, viewOffset: 8, animated: false });
+  const jumpTo = (key: string) => list.current?.scrollToRow(key, 8);
 
   // Each page is billed, so only a scroll to the old end loads one unasked.
   function onEndReached() {
-    if (newestFirst && hasOlder && !older.isLoading && list.current?.getState().scroll)
+    if (newestFirst && hasOlder && !older.isLoading && list.current?.isScrolled())
       void loadOlder(feed);
   }
 
   /** A reader who has yet to reach the top came to the gap from below, so that side stays still. */
   function holdReadSide(gap: Row) {
-    const current = list.current?.getState().data as Row[];
-    if (newestFirst && reading.newestSeen.get() !== current[0])
-      list.current?.anchorVisibleContent({ key: current[current.indexOf(gap) + 1] });
+    const current = latestRows.current;
+    const below = current[current.indexOf(gap) + 1];
+    if (below && newestFirst && reading.newestSeen.get() !== current[0]) list.current?.hold(below);
   }
 
-  function renderRow({ item: row, type }: LegendListRenderItemProps<Row>) {
+  function renderRow({ item: row }: { item: Row }) {
+    const type = rowKind(row);
     if (type === 'gap')
       return (
         <GapRow key={row} feed={feed} untilId={gapIdOf(row)} onFill={() => holdReadSide(row)} />
@@ -123,16 +127,16 @@ export function FeedList({
         getItemType={rowKind}
         renderItem={renderRow}
         showImmediately
-        maintainVisibleContentPosition
-        initialScrollIndex={opening && { index: opening.index, viewOffset: opening.offset }}
+        holdsPlace
+        opening={opening}
+        onRest={recordPlace}
+        dwell={readMarking}
         onFirstVisibleItemChanged={loadAhead}
         onEndReached={onEndReached}
         onEndReachedThreshold={3}
         ListHeaderComponent={filter.oldestFirst ? end : null}
         ListFooterComponent={filter.oldestFirst ? null : end}
         {...refresh}
-        {...placeKeeping}
-        {...readMarking}
       />
       <View pointerEvents="box-none" className="absolute inset-x-3 top-2 items-center gap-2">
         <NewPostsPill feed={feed} oldestFirst={filter.oldestFirst} onJump={jumpTo} />

@@ -1,4 +1,3 @@
-import type { LegendListRef } from '@legendapp/list/react-native';
 import { useState, type RefObject } from 'react';
 import { useAccount } from '@/hooks/useAccount';
 import { useKeys } from '@/hooks/useKeys';
@@ -6,10 +5,11 @@ import { usePostActions } from '@/hooks/usePostActions';
 import type { Post } from '@/lib/post/types';
 import { isPostRow, type Row } from '@/lib/timeline/rows';
 import { cachedPosts } from '@/store/posts';
+import type { ListHandle } from '../ui/List/types';
 
 /** j and k move a cursor, r replies and a archives. Returns the row under the cursor. */
 export function useFeedKeys(
-  list: RefObject<LegendListRef | null>,
+  list: RefObject<ListHandle | null>,
   rows: readonly Row[],
   enabled: boolean,
 ) {
@@ -19,16 +19,14 @@ export function useFeedKeys(
 
   /** Moves the cursor. One that was scrolled out of view starts again at the first post in it. */
   function move(step: number) {
-    const { start = 0, end = 0 } = list.current?.getState() ?? {};
-    const visible = rows.slice(start, end + 1).filter(isPostRow);
+    const visible = (list.current?.rowsInView() ?? []).map(({ key }) => key).filter(isPostRow);
     const posts = rows.filter(isPostRow);
     const next =
       cursor && visible.includes(cursor)
         ? (posts[posts.indexOf(cursor) + step] ?? cursor)
         : visible[0];
     setCursor(next);
-    if (next && step !== 0)
-      void list.current?.scrollToKey({ key: next, viewOffset: 8, animated: false });
+    if (next && step !== 0) list.current?.scrollToRow(next, 8);
     return next;
   }
 

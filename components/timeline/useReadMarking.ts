@@ -1,12 +1,11 @@
-import type { OnViewableItemsChanged } from '@legendapp/list/react-native';
 import { useEffect, useRef } from 'react';
 import type { Observable } from '@/lib/observable';
 import type { Row } from '@/lib/timeline/rows';
 import type { Reading } from '@/services/timeline/reading';
 
-const viewabilityConfig = { itemVisiblePercentThreshold: 50, minimumViewTime: 1000 };
+const READ_AFTER = { share: 0.5, ms: 1000 };
 
-/** List props that mark a post read once half of it has been in the user's view for a second. */
+/** A list's `dwell`, which marks a post read once half of it has been in the user's view for a second. */
 export function useReadMarking(
   reading: Reading,
   unread: Observable<ReadonlySet<string>>,
@@ -21,16 +20,16 @@ export function useReadMarking(
     const timer = setTimeout(() => {
       mark.current = () => reading.markRead(viewed.current.filter((row) => unread.get().has(row)));
       mark.current();
-    }, viewabilityConfig.minimumViewTime);
+    }, READ_AFTER.ms);
     return () => {
       clearTimeout(timer);
       mark.current = null;
     };
   }, [onScreen, reading, unread]);
 
-  const onViewableItemsChanged: OnViewableItemsChanged<Row> = ({ viewableItems }) => {
-    viewed.current = viewableItems.map(({ item }) => item);
+  function onChange(rows: Row[]) {
+    viewed.current = rows;
     mark.current?.();
-  };
-  return { viewabilityConfig, onViewableItemsChanged };
+  }
+  return { ...READ_AFTER, onChange };
 }

@@ -87,6 +87,18 @@ textarea {
   scrollbar-color: var(--rule) transparent;
 }
 
+.list {
+  flex: 1;
+  overflow: hidden auto;
+  overflow-anchor: none;
+}
+
+.list-row {
+  position: absolute;
+  inset: 0 0 auto;
+  contain: layout style;
+}
+
 .glide {
   position: absolute;
   display: flex;
