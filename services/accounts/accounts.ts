@@ -60,7 +60,11 @@ export function createAccounts(device: Device): Accounts {
 
   const restore = () =>
     turns.runExclusive(async () => {
-      if (['opening', 'failed'].includes(state.get().status)) await launch().catch(fail);
+      if (!['opening', 'failed'].includes(state.get().status)) return;
+      await launch().catch(async (error: unknown) => {
+        await device.storageLock.restartAfter(error);
+        fail(error);
+      });
     });
 
   const leave = (remove: 'caches' | 'everything', { erased = false } = {}) =>

@@ -60,7 +60,7 @@ export function createDevice(network, backend, client = 'phone') {
       open: (config, stateFor) => prove(network, config, stateFor(APP_RETURN), login),
       resume: () => undefined,
     },
-    storageLock: { claim: async () => {} },
+    storageLock: { claim: async () => {}, restartAfter: async () => {} },
     openConnection: async (name) => connect(join(folder, name)),
     async deleteDatabase(name) {
       for (const end of ['', '-wal', '-shm']) rmSync(join(folder, name + end), { force: true });
