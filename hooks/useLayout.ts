@@ -3,6 +3,7 @@ import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 const WIDE_FROM = 768;
+const ROOMY_FROM = 600;
 const TAB_BAR = { height: 64, inset: 20 };
 export const MAIN_BUTTON_ROOM = 80;
 
@@ -10,6 +11,9 @@ export const MAIN_BUTTON_ROOM = 80;
 export const Pane = createContext<'list' | 'detail'>('detail');
 
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
+
+/** False on a small phone or one on its side, where ornament gives way to content. */
+export const useRoomy = () => useWindowDimensions().height >= ROOMY_FROM;
 
 export function useTabBarFrame() {
   const { bottom } = useSafeAreaInsets();

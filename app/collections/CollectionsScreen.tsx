@@ -25,7 +25,7 @@ export default function CollectionsScreen() {
       actions={<RefreshButton busy={refreshing} onPress={refresh} />}
     >
       <MainButton icon="add" label={t('collections.new')} onPress={() => go('CollectionEditor')} />
-      <Loaded query={query}>
+      <Loaded query={query} shape="rows">
         {(collections) =>
           collections.length === 0 ? (
             <Body>

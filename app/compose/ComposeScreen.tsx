@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Composer } from '@/components/compose/Composer';
-import { ErrorState } from '@/components/ui/Loaded';
+import { ErrorState, Loading } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
 import { useOpenedDraft } from '@/hooks/useDraftEditor';
 
@@ -14,7 +14,11 @@ export default function ComposeScreen({ replyTo, draft }: { replyTo?: string; dr
   if (initial) return <Composer key={initial.id} initial={initial} />;
   return (
     <Screen title={t(replyTo ? 'compose.replyTitle' : 'compose.title')} leading="close">
-      {error && <ErrorState error={error} onRetry={refetch} />}
+      {error ? (
+        <ErrorState error={error} onRetry={refetch} />
+      ) : (
+        <Loading shape="row" className="p-1.5" />
+      )}
     </Screen>
   );
 }

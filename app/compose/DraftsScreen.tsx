@@ -13,7 +13,7 @@ export default function DraftsScreen() {
   const query = useDraftsQuery();
   return (
     <Screen title={t('compose.drafts.title')} subtitle={t('compose.drafts.subtitle')}>
-      <Loaded query={query}>
+      <Loaded query={query} shape="rows">
         {(drafts) => (
           <List
             data={drafts}

@@ -23,6 +23,7 @@ export default function EntryScreen({ postId }: { postId: string }) {
   return (
     <Screen
       title={t('diary.entry.title')}
+      subtitle={post && t('diary.entry.subtitle')}
       actions={
         post && (
           <>
@@ -46,7 +47,7 @@ export default function EntryScreen({ postId }: { postId: string }) {
             <EntryPage key={entry.postId} entry={entry} />
           ) : (
             <EmptyState
-              icon="bookmark-outline"
+              icon="bookmark"
               title={t('diary.entry.goneTitle')}
               hint={t('diary.entry.goneHint')}
             />

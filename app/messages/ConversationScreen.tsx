@@ -7,12 +7,11 @@ import { MessageField } from '@/components/messages/MessageField';
 import { titleOf } from '@/components/messages/names';
 import { SentMessage } from '@/components/messages/SentMessage';
 import { UnsentMessage } from '@/components/messages/UnsentMessage';
-import { Body } from '@/components/ui/Body';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { AboveKeyboard } from '@/components/ui/keyboard';
 import { List } from '@/components/ui/List';
-import { ErrorState } from '@/components/ui/Loaded';
+import { Loaded } from '@/components/ui/Loaded';
 import { RefreshButton } from '@/components/ui/RefreshButton';
 import { Screen } from '@/components/ui/Screen';
 import { useConversation } from '@/hooks/useConversation';
@@ -33,6 +32,7 @@ function Conversation({ id }: { id: string }) {
 
   return (
     <Screen
+      named={people !== undefined}
       title={people ? titleOf(id, people) : t('messages.title')}
       subtitle={size ? t('messages.groupOf', { size }) : handle && t('messages.handle', { handle })}
       actions={
@@ -69,15 +69,14 @@ function Conversation({ id }: { id: string }) {
               ListHeaderComponent={showMore ? null : <HistoryEdge />}
             />
           ) : (
-            <Body>
-              {query.error && <ErrorState error={query.error} onRetry={query.refetch} />}
-              {people && (
+            <Loaded query={query} shape="rows">
+              {() => (
                 <EmptyState
                   icon="hand-left"
                   {...t('messages.unstarted', { returnObjects: true })}
                 />
               )}
-            </Body>
+            </Loaded>
           )}
         </View>
         <MessageField key={fieldKey} conversationId={id} />

@@ -28,7 +28,7 @@ function NoConversations({ failure, refresh }: ReturnType<typeof useInbox>) {
   if (cursor?.newestId)
     return <EmptyState icon="chatbubbles" {...t('messages.empty', { returnObjects: true })} />;
   if (cursor && !online) return <ErrorState error={{ kind: 'offline' }} onRetry={refresh} />;
-  return <Loading className="" />;
+  return <Loading shape="rows" className="" />;
 }
 
 function FailedSends() {
@@ -74,7 +74,7 @@ export default function MessagesScreen() {
         />
       )}
       {hasAccess || shown > 0 ? (
-        <Loaded query={query}>
+        <Loaded query={query} shape="rows">
           {(conversations) => (
             <List
               underMainButton

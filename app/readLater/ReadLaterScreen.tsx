@@ -6,6 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Body } from '@/components/ui/Body';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
+import { Section } from '@/components/ui/Section';
 import { useOnline } from '@/hooks/useAccount';
 import { describeFailure } from '@/locales/failures';
 import { secrets } from '@/platform/secrets';
@@ -35,14 +36,16 @@ export default function ReadLaterScreen() {
         {online && error && (
           <Banner icon="alert-circle" tint="warn" text={describeFailure(error)} action={retry} />
         )}
-        <Loaded query={query}>
-          {(accounts) => (
-            <ConnectedAccounts
-              accounts={accounts}
-              onRemove={(handle) => remove({ secrets, handle }).unwrap()}
-            />
-          )}
-        </Loaded>
+        <Section title={t('readLater.connected')}>
+          <Loaded query={query} shape="row">
+            {(accounts) => (
+              <ConnectedAccounts
+                accounts={accounts}
+                onRemove={(handle) => remove({ secrets, handle }).unwrap()}
+              />
+            )}
+          </Loaded>
+        </Section>
         <ConnectForm onConnect={(form) => connect({ secrets, form }).unwrap()} />
       </Body>
     </Screen>

@@ -34,7 +34,7 @@ export default function AppearanceScreen() {
           <View
             role="radiogroup"
             aria-label={t('textSize')}
-            className="flex-row flex-wrap gap-1.5 p-2"
+            className="flex-row flex-wrap gap-1.5 p-1.5"
           >
             {TEXT_SIZES.map((textSize) => (
               <Chip
@@ -42,6 +42,7 @@ export default function AppearanceScreen() {
                 label={t(`textSizes.${textSize}`)}
                 selected={textSize === preferences.textSize}
                 onPress={() => change({ textSize })}
+                className="grow"
               />
             ))}
           </View>

@@ -14,7 +14,7 @@ export default function UsageScreen() {
   return (
     <Screen title={t('network.usage.title')} subtitle={t('network.usage.subtitle')}>
       <LimitBanner />
-      <Loaded query={query}>
+      <Loaded query={query} shape="rows">
         {(usage) => (
           <Body>
             <TodayCard usage={usage} dayEndsAt={dayEndsAt} />

@@ -2,11 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { describeFailure } from '@/locales/failures';
 import { formatTime } from '@/locales/format';
 import { useLastRunQuery } from '@/store/refresh';
+import { ErrorState, Loading } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 
 export function LastRun() {
   const { t } = useTranslation();
-  const { data: run } = useLastRunQuery(undefined);
+  const { data: run, error, refetch } = useLastRunQuery(undefined);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (run === undefined) return <Loading shape="row" />;
   if (!run)
     return (
       <Row

@@ -38,7 +38,7 @@ export function RuleCard({ collection }: { collection: CollectionSummary }) {
         ))}
       </View>
       <View className="flex-row flex-wrap items-center gap-3">
-        <View className="max-w-full grow">
+        <View className="min-w-[120px] flex-1 items-start">
           <Text variant="label">
             {t(`collections.detail.${searchNetwork ? 'fromNetwork' : 'fromTimeline'}`)}
           </Text>

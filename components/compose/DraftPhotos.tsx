@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useRoomy } from '@/hooks/useLayout';
 import type { Editor } from '@/lib/compose/editor';
 import { LONGEST_ALT_TEXT, type DraftPhoto } from '@/lib/compose/types';
 import { Button } from '../ui/Button';
@@ -21,6 +22,7 @@ interface Props {
 /** A draft's photos, each of which can be described or removed. */
 export function DraftPhotos({ editor, photos, locked }: Props) {
   const { t } = useTranslation();
+  const roomy = useRoomy();
   const [describedKey, setDescribedKey] = useState<string | null>(null);
   if (photos.length === 0) return null;
 
@@ -64,7 +66,11 @@ export function DraftPhotos({ editor, photos, locked }: Props) {
           onClose={close}
           footer={<Button label={t('common.done')} onPress={close} />}
         >
-          <DraftPicture photo={described} fit="contain" className="h-40 w-full" />
+          <DraftPicture
+            photo={described}
+            fit="contain"
+            className={`w-full ${roomy ? 'h-40' : 'h-20'}`}
+          />
           <Field
             multiline
             label={t('compose.photos.alt')}

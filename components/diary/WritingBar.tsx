@@ -28,7 +28,7 @@ export function WritingBar({ postId, onAddNote, onAddPhoto }: Props) {
     });
 
   return (
-    <View className="items-center border-t border-line bg-page pt-2.5" style={{ paddingBottom }}>
+    <View className="items-center border-t border-edge bg-page pt-2.5" style={{ paddingBottom }}>
       <View className="w-full max-w-2xl flex-row items-center gap-1.5 px-3">
         <IconButton
           variant="soft"

@@ -31,7 +31,7 @@ export function AccountPicker({ onChoose, onClose }: Props) {
       open
       title={t('insights.picker.title')}
       onClose={onClose}
-      footer={<Button variant="quiet" compact label={t('common.cancel')} onPress={onClose} />}
+      footer={<Button variant="inverse" label={t('common.cancel')} onPress={onClose} />}
     >
       <Field
         hideLabel

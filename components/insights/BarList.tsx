@@ -37,25 +37,29 @@ export function BarList(props: ChartProps) {
               key={bucket.key}
               label={describe(chart, bucket, own)}
               onPress={() => onOpen(bucket)}
-              className="min-h-12 flex-row items-center gap-3 rounded-lg py-1"
+              className="min-h-12 flex-row items-center gap-3 rounded-lg py-1.5"
             >
               {withFaces && <Face handle={bucket.key} />}
               <Box className="flex-1 items-start gap-0.5">
                 <Box className="w-full flex-row flex-wrap items-baseline gap-x-2">
-                  <Text variant="strong" tone={tone} numberOfLines={1} className="max-w-[85%]">
-                    {nameOf(chart, bucket)}
-                  </Text>
+                  <Box className="min-w-[55%] flex-1 items-start">
+                    <Text variant="strong" tone={tone} numberOfLines={1}>
+                      {nameOf(chart, bucket)}
+                    </Text>
+                  </Box>
                   <Box className="ms-auto flex-row items-baseline gap-2">
                     {own && (
                       <Text variant="small" tone="muted">
                         {t('insights.compare.share', { percent: own.percent })}
                       </Text>
                     )}
-                    <Text variant="name" tone={tone}>
-                      {own
-                        ? t('insights.percent', { percent: bucket.percent })
-                        : formatNumber(bucket.posts.length)}
-                    </Text>
+                    <Box className="min-w-9 items-end">
+                      <Text variant="name" tone={tone}>
+                        {own
+                          ? t('insights.percent', { percent: bucket.percent })
+                          : formatNumber(bucket.posts.length)}
+                      </Text>
+                    </Box>
                   </Box>
                 </Box>
                 <Bar

@@ -19,10 +19,10 @@ function Faces({ people: [first, second] }: { people: Author[] }) {
   if (!first || !second) return <Avatar uri={first?.avatarUrl ?? null} />;
   return (
     <View className="size-[52px]">
-      <View className="absolute -start-0.5 -top-1">
+      <View className="absolute -start-1.5 -top-1.5 scale-[0.85]">
         <Avatar uri={first.avatarUrl} size="small" />
       </View>
-      <View className="absolute -bottom-1.5 -end-1.5 rounded-[18px] border-2 border-card">
+      <View className="absolute -bottom-1.5 -end-1.5 rounded-[18px] scale-[0.85] border-2 border-card">
         <Avatar uri={second.avatarUrl} size="small" />
       </View>
     </View>

@@ -10,7 +10,6 @@ import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
-import { Icon } from '../ui/Icon';
 import { Picture } from '../ui/Picture';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
@@ -42,12 +41,9 @@ function Facts({ profile, onOpenLink }: Props) {
           role="link"
           label={null}
           onPress={() => onOpenLink(website)}
-          className="-my-2 min-h-11 max-w-full flex-row items-center gap-1.5 rounded-control px-2.5"
+          className="-my-2 py-2 min-h-11 max-w-full flex-row items-center rounded-control"
         >
-          <Icon name="link" size={14} tone="accent" />
-          <Text variant="label" tone="accent" numberOfLines={1} className="shrink">
-            {readableLink(website)}
-          </Text>
+          <Chip icon="link" tint="accent" label={readableLink(website)} />
         </Tap>
       )}
     </View>
@@ -79,8 +75,8 @@ export function ProfileCard({ profile, onOpenLink }: Props) {
   return (
     <View testID="profile-card">
       <Picture uri={profile.bannerUrl} className="h-44 w-full rounded-panel bg-accent-pale" />
-      <View className="-mt-16 w-full max-w-2xl self-center px-2.5">
-        <Card className="gap-3.5 p-5">
+      <View className="-mt-16 w-full max-w-2xl self-center px-1.5">
+        <Card className="gap-3.5 px-4 py-5">
           <View className="-mt-14 flex-row flex-wrap items-end justify-between gap-2">
             <View className="-ms-1 rounded-[36px] bg-card p-1">
               <Avatar uri={profile.avatarUrl} size="large" />

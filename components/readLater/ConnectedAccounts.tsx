@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Row';
-import { Section } from '@/components/ui/Section';
 import type { ReadLaterAccount } from '@/protocol/readLater';
 import { confirm, showFailure } from '@/store/overlays';
 
@@ -23,7 +22,7 @@ export function ConnectedAccounts({ accounts, onRemove }: Props) {
   }
 
   return (
-    <Section title={t('readLater.connected')}>
+    <>
       {accounts.length === 0 && (
         <Row
           icon="library-outline"
@@ -48,6 +47,6 @@ export function ConnectedAccounts({ accounts, onRemove }: Props) {
           }
         />
       ))}
-    </Section>
+    </>
   );
 }

@@ -53,7 +53,7 @@ export function SearchResults({ text }: { text: string }) {
 
   return (
     <>
-      {error && (
+      {error && (online || originalArgs?.direction === 'older') && (
         <Banner
           icon="alert-circle"
           tint="warn"

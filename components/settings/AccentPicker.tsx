@@ -28,7 +28,7 @@ export function AccentPicker() {
             aria-checked={chosen}
             label={name}
             onPress={() => change({ accent })}
-            className={`min-w-[33%] grow items-center gap-2 rounded-card px-1 py-3 ${chosen ? 'bg-accent-soft' : ''}`}
+            className={`min-w-[33.3%] grow items-center gap-2 rounded-card px-1 py-3 ${chosen ? 'bg-accent-soft' : ''}`}
           >
             <View
               className="size-12 items-center justify-center rounded-[20px]"

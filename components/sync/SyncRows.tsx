@@ -4,6 +4,7 @@ import { stateOf, type SyncStatus } from '@/lib/sync/status';
 import { describeFailure } from '@/locales/failures';
 import { showFailure } from '@/store/overlays';
 import { useSyncNowMutation, useSyncStatusQuery } from '@/store/sync';
+import { SkeletonRow } from '../ui/Loaded';
 import { Progress } from '../ui/Progress';
 import { Row } from '../ui/Row';
 import { Spinner } from '../ui/Spinner';
@@ -48,7 +49,7 @@ export function SyncRows() {
   const [syncNow, { isLoading }] = useSyncNowMutation();
   return (
     <>
-      {status && <Status status={status} />}
+      {status ? <Status status={status} /> : <SkeletonRow />}
       <Row
         icon="sync"
         label={t('sync.syncNow')}

@@ -55,7 +55,7 @@ export function FiltersSheet({ onClose }: { onClose: () => void }) {
         value={draft.groupBy}
         onChange={(groupBy) => change({ groupBy })}
       />
-      <View className="rounded-panel bg-page p-1">
+      <View className="my-2 rounded-panel bg-page p-1">
         {SWITCHES.map((name) => (
           <SwitchRow
             key={name}

@@ -82,7 +82,7 @@ export function JobReport({ job, onCancel, onDismiss, onHandOver }: Props) {
           </Text>
         )}
         {consequence && (
-          <Text tone="muted" className="text-center">
+          <Text tone="muted" className="pb-2 text-center web:text-balance">
             {t(`transfer.job.${consequence}`)}
           </Text>
         )}

@@ -14,6 +14,9 @@ const VARIANTS = {
   danger: { ground: 'bg-danger-soft', tone: 'danger', spinner: 'danger' },
 } as const;
 
+/** Faded, a solid button's words would sink into its ground. */
+const DISABLED = { ground: 'bg-accent-pale', tone: 'ink', spinner: 'ink' } as const;
+
 interface Props {
   label: string;
   onPress: () => void;
@@ -35,7 +38,7 @@ export function Button({
   disabled,
   className = '',
 }: Props) {
-  const { ground, tone, spinner } = VARIANTS[variant];
+  const { ground, tone, spinner } = disabled ? DISABLED : VARIANTS[variant];
   const colors = useColors();
   return (
     <Tap

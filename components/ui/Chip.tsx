@@ -14,12 +14,21 @@ interface Props {
   onPress?: () => void;
   /** Shows a cross; a press anywhere on the chip removes it. */
   onRemove?: () => void;
+  className?: string;
 }
 
-export function Chip({ label, icon, tint = 'muted', selected, onPress, onRemove }: Props) {
+export function Chip({
+  label,
+  icon,
+  tint = 'muted',
+  selected,
+  onPress,
+  onRemove,
+  className = '',
+}: Props) {
   const { t } = useTranslation();
   const tone = selected ? 'onAccent' : tint;
-  const look = `max-w-full shrink flex-row items-center gap-1.5 rounded-control ${selected ? 'bg-accent-solid' : TINTS[tint]}`;
+  const look = `max-w-full shrink flex-row items-center gap-1.5 rounded-control ${selected ? 'bg-accent-solid' : TINTS[tint]} ${className}`;
   const content = (
     <>
       {icon && <Icon name={icon} size={14} tone={tone} />}

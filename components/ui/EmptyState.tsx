@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { ScrollView } from 'react-native';
+import { useRoomy } from '@/hooks/useLayout';
 import type { Action } from '@/store/overlays';
 import { Button } from './Button';
 import { Card } from './Card';
@@ -13,13 +14,15 @@ interface Props extends PropsWithChildren {
   action?: Action;
 }
 
-/** In a lower window the picture would push the words and the action out of sight. */
-const ROOMY_FROM = 600;
-
+/** Fills the room that it is given, and scrolls where large text or a low window outgrows it. */
 export function EmptyState({ icon, title, hint, action, children }: Props) {
-  const roomy = useWindowDimensions().height >= ROOMY_FROM;
+  const roomy = useRoomy();
   return (
-    <View className={`grow items-center justify-center gap-2 px-6 ${roomy ? 'py-14' : 'py-4'}`}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerClassName={`grow items-center justify-center gap-2 px-6 ${roomy ? 'py-14' : 'py-4'}`}
+    >
       {roomy ? (
         <Card className="mb-4 size-24 items-center justify-center">
           <Icon name={icon} size={42} tone="bright" />
@@ -35,11 +38,11 @@ export function EmptyState({ icon, title, hint, action, children }: Props) {
       >
         {title}
       </Text>
-      <Text tone="muted" className="w-full max-w-xs text-center">
+      <Text tone="muted" className="w-full max-w-xs text-center web:text-balance">
         {hint}
       </Text>
       {action && <Button {...action} variant="soft" compact className="mt-4" />}
       {children}
-    </View>
+    </ScrollView>
   );
 }

@@ -21,7 +21,7 @@ export function Input({ label, className = 'text-name', ...rest }: InputProps) {
       cursorColor={colors.accent}
       textAlignVertical={rest.multiline ? 'top' : 'center'}
       {...rest}
-      className={`min-w-0 font-medium text-ink ${className}`}
+      className={`min-w-0 font-medium text-ink web:text-ellipsis ${className}`}
     />
   );
 }

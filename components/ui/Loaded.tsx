@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeFailure, isOffline } from '@/locales/failures';
+import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 
 export function SkeletonCard() {
@@ -18,18 +19,58 @@ export function SkeletonCard() {
   );
 }
 
-export function Loading({ className = 'p-3' }: { className?: string }) {
+/** Holds the place of a `Row`. */
+export function SkeletonRow() {
+  return (
+    <View className="flex-row items-center gap-3.5 p-2.5">
+      <View className="size-11 rounded-control bg-control" />
+      <View className="flex-1 gap-2.5">
+        <View className="h-4 w-2/5 rounded-full bg-control" />
+        <View className="h-3 w-4/5 rounded-full bg-control" />
+      </View>
+    </View>
+  );
+}
+
+function SkeletonPanel() {
+  return (
+    <Card className="mb-2 p-2">
+      <SkeletonRow />
+    </Card>
+  );
+}
+
+const SHAPES = {
+  posts: { Skeleton: SkeletonCard, count: 3, room: 'min-h-40 grow' },
+  rows: { Skeleton: SkeletonPanel, count: 5, room: 'min-h-[90px] grow' },
+  row: { Skeleton: SkeletonRow, count: 1, room: 'h-16' },
+};
+
+interface LoadingProps {
+  /** What is on its way, so that it lands where its outline stood. */
+  shape?: keyof typeof SHAPES;
+  className?: string;
+}
+
+/** Takes only the room that there is: an outline is nothing to scroll through. */
+export function Loading({
+  shape = 'posts',
+  className = shape === 'row' ? '' : 'px-3 pt-2',
+}: LoadingProps) {
   const { t } = useTranslation();
+  const { Skeleton, count, room } = SHAPES[shape];
   return (
     <View
       accessible
       role="progressbar"
       aria-label={t('common.loading')}
-      className={`shrink overflow-hidden ${className}`}
+      className={`w-full max-w-[696px] self-center overflow-hidden ${room}`}
     >
-      <SkeletonCard />
-      <SkeletonCard />
-      <SkeletonCard />
+      <View className={`absolute w-full ${className}`}>
+        {Array.from({ length: count }, (_, index) => (
+          <Skeleton key={index} />
+        ))}
+      </View>
     </View>
   );
 }
@@ -47,13 +88,13 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry?: () =>
   );
 }
 
-interface Props<T> {
+interface Props<T> extends Pick<LoadingProps, 'shape'> {
   query: { data?: T; error?: unknown; refetch: () => unknown };
   children: (data: T) => ReactNode;
 }
 
 /** Shows a query's data, or else its loading or error state. */
-export function Loaded<T>({ query: { data, error, refetch }, children }: Props<T>) {
+export function Loaded<T>({ query: { data, error, refetch }, shape, children }: Props<T>) {
   if (data !== undefined) return children(data);
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading />;
+  return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading shape={shape} />;
 }

@@ -25,7 +25,7 @@ export function MenuHost() {
       footer={<Button variant="inverse" label={t('common.cancel')} onPress={cancel} />}
     >
       {menu.message ? (
-        <Text tone="muted" className="px-2 pb-2 text-center">
+        <Text tone="muted" className="px-2 pb-2 text-center web:text-balance">
           {menu.message}
         </Text>
       ) : null}

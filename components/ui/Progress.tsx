@@ -11,7 +11,7 @@ export function Progress({ label, value }: { label: string; value: number }) {
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
-      className="h-2 overflow-hidden rounded-full bg-accent-pale"
+      className="h-2 overflow-hidden rounded-full bg-rule"
     >
       <View className="h-full rounded-full bg-accent-solid" style={{ width: `${percent}%` }} />
     </View>

@@ -13,6 +13,8 @@ import { useScreenFocus } from './useScreenFocus';
 
 interface Props extends PropsWithChildren {
   title: string;
+  /** The title is a name: it keeps its case, and is smaller so that more of it shows. */
+  named?: boolean;
   subtitle?: string;
   /** By default a detail has Back and a tab has nothing. */
   leading?: 'back' | 'close' | 'none';
@@ -41,7 +43,7 @@ function ConnectionStrip() {
 }
 
 /** Every screen's frame: the header, then the "Offline" strip, which a tablet shows once. */
-export function Screen({ title, subtitle, leading, actions, children }: Props) {
+export function Screen({ title, named, subtitle, leading, actions, children }: Props) {
   const { t } = useTranslation();
   const go = useGo();
   const pane = use(Pane);
@@ -51,7 +53,7 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
   const exit = leading ?? (pane === 'detail' ? 'back' : 'none');
   return (
     <View className="screen flex-1 bg-page">
-      <View className="border-b border-line" style={{ paddingTop: top }}>
+      <View className="border-b border-edge" style={{ paddingTop: top }}>
         <Glass className="bg-page opacity-90" />
         <View className="min-h-[68px] flex-row items-center gap-1 px-3 py-2">
           {exit !== 'none' && (
@@ -64,7 +66,7 @@ export function Screen({ title, subtitle, leading, actions, children }: Props) {
           <View ref={heading} tabIndex={-1} className="flex-1 items-start ps-2">
             <Text
               role="heading"
-              variant="title"
+              variant={named ? 'heading' : 'title'}
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
               className="pe-1"

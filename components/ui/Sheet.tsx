@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useWide } from '@/hooks/useLayout';
+import { useRoomy, useWide } from '@/hooks/useLayout';
 import { Glass } from './Glass';
 import { AboveKeyboard } from './keyboard';
 import { Appear } from './motion';
@@ -21,7 +21,8 @@ const PANEL = { width: '100%', maxWidth: 520, flexShrink: 1 } as const;
 /** Rises from the foot of a phone; floats in the middle of a tablet. */
 export function Sheet({ open, title, onClose, footer, children }: Props) {
   const { top, bottom } = useSafeAreaInsets();
-  const wide = useWide();
+  const roomy = useRoomy();
+  const floats = useWide() && roomy;
   useEffect(() => {
     if (open && Keyboard.isVisible()) Keyboard.dismiss();
   }, [open]);
@@ -33,8 +34,8 @@ export function Sheet({ open, title, onClose, footer, children }: Props) {
       </Appear>
       <AboveKeyboard>
         <View
-          className={`flex-1 items-center ${wide ? 'justify-center pb-4' : 'justify-end'}`}
-          style={{ paddingTop: top + 16 }}
+          className={`flex-1 items-center ${floats ? 'justify-center pb-4' : 'justify-end'}`}
+          style={{ paddingTop: top + (roomy ? 16 : 8) }}
         >
           <Pressable
             accessible={false}
@@ -44,10 +45,14 @@ export function Sheet({ open, title, onClose, footer, children }: Props) {
           />
           <Appear rise style={PANEL}>
             <View
-              className={`shrink gap-3 border border-line bg-card pt-3 ${wide ? 'rounded-sheet' : 'rounded-t-sheet'}`}
-              style={{ paddingBottom: wide ? 24 : Math.max(bottom, 20) }}
+              className={`shrink gap-3 border border-line bg-card pt-3 ${floats ? 'rounded-sheet' : 'rounded-t-sheet'}`}
+              style={{ paddingBottom: floats ? 24 : Math.max(bottom, roomy ? 20 : 12) }}
             >
-              <View className={`h-1.5 w-12 self-center rounded-full ${wide ? '' : 'bg-rule'}`} />
+              {roomy && (
+                <View
+                  className={`h-1.5 w-12 self-center rounded-full ${floats ? '' : 'bg-rule'}`}
+                />
+              )}
               <Text role="heading" aria-level={2} variant="heading" className="px-8 text-center">
                 {title}
               </Text>

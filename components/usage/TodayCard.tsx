@@ -12,11 +12,13 @@ const SHORTEST_BAR = 6;
 function Week({ days }: Pick<UsageSummary, 'days'>) {
   const { t } = useTranslation();
   const most = Math.max(...days.map(({ dollars }) => dollars));
-  const weekdays = new Intl.DateTimeFormat(undefined, { weekday: 'short', timeZone: 'UTC' });
+  const names = new Intl.DateTimeFormat(undefined, { weekday: 'long', timeZone: 'UTC' });
+  // A letter fits under its bar at any text size and in any language.
+  const letters = new Intl.DateTimeFormat(undefined, { weekday: 'narrow', timeZone: 'UTC' });
   return (
     <View role="group" aria-label={t('network.usage.week')} className="flex-row items-end gap-1.5">
       {days.map(({ day, dollars }, index) => {
-        const weekday = weekdays.format(startOfBillingDay(day));
+        const start = startOfBillingDay(day);
         const isToday = index === days.length - 1;
         return (
           <View
@@ -24,17 +26,17 @@ function Week({ days }: Pick<UsageSummary, 'days'>) {
             accessible
             role="img"
             aria-label={t('network.usage.dayTotal', {
-              day: weekday,
+              day: names.format(start),
               amount: formatDollars(dollars),
             })}
             className="flex-1 items-center gap-1.5"
           >
             <View
-              className={`w-full max-w-10 rounded-xl ${isToday ? 'bg-accent' : 'bg-accent-pale'}`}
+              className={`w-full rounded-xl ${dollars === 0 ? 'bg-rule' : isToday ? 'bg-accent' : 'bg-accent-pale'}`}
               style={{ height: Math.max(SHORTEST_BAR, (TALLEST_BAR * dollars) / (most || 1)) }}
             />
-            <Text variant="micro" tone={isToday ? 'ink' : 'muted'} numberOfLines={1}>
-              {weekday}
+            <Text variant="micro" tone={isToday ? 'ink' : 'muted'}>
+              {letters.format(start)}
             </Text>
           </View>
         );
