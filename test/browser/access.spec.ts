@@ -43,6 +43,10 @@ test('the main screens pass axe and fit a small phone', async ({ page, network }
   await check(button(page, 'Save'));
 
   // The checks must be able to fail.
+  await page.getByText('Save', { exact: true }).evaluate((label) => {
+    label.style.color = 'gray';
+  });
+  expect(String(await accessFaults(page, colorScheme))).toContain('color-contrast (amber)');
   await button(page, 'Save').evaluate((save) => {
     save.role = 'slider';
     Object.assign(save.style, { minHeight: '0', height: '8px', padding: '0' });

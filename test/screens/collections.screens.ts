@@ -14,6 +14,12 @@ test('collections', async ({ page, shoot, network }) => {
   await expect(page.getByText('No collections yet')).toBeVisible();
   await shoot('empty');
 
+  await press('New collection');
+  await press('Save');
+  await expect(page.getByText('Add at least one term.')).toBeVisible();
+  await shoot('invalid');
+  await press('Close');
+
   await draft('Things to read on the long train ride home this winter', '');
   await page.getByRole('radio', { name: 'Manual' }).click();
   await press('Save');

@@ -54,7 +54,20 @@ test('writing a post, a refused reply, and the drafts they leave', async ({
   await button(page, 'Compose').click();
   await field(page).fill('No signal out here, which is rather the point.');
   await button(page, 'Post').click();
+  await expect(button(page, 'Review')).toBeVisible();
+  await shoot('outbox');
   await button(page, 'Review').click();
   await expect(page.getByTestId('draft').first()).toBeVisible();
   await shoot('drafts');
+});
+
+test('a blank post, and one too long with no location', async ({ page, shoot }) => {
+  await signIn(page);
+  await button(page, 'Compose').click();
+  await expect(field(page)).toBeVisible();
+  await shoot('blank');
+  await field(page).fill('One more thing about the tide tables. '.repeat(8));
+  await page.getByRole('switch', { name: 'Location' }).click();
+  await expect(page.getByText('Location off')).toBeVisible();
+  await shoot('too-long');
 });

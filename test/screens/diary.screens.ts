@@ -59,4 +59,8 @@ test('diary', async ({ page, network, shoot }) => {
   await page.getByRole('textbox', { name: 'Search diary' }).fill('cela glaze');
   await expect(page.getByTestId('highlight')).toHaveCount(2);
   await shoot('search');
+  await page.getByRole('radio', { name: 'Has notes' }).click();
+  await page.getByRole('textbox', { name: 'Search diary' }).fill('street');
+  await expect(page.getByText('No matches')).toBeVisible();
+  await shoot('no-matches');
 });

@@ -24,6 +24,9 @@ test('a discussion', async ({ page, network, shoot }) => {
   await page.goto(`/post/${focus.id}`);
   await expect(page.getByText('The post before this one was deleted.')).toBeAttached();
   await shoot('post');
+  await page.getByTestId('opened-post').getByRole('button', { name: 'Post options' }).click();
+  await shoot('menu');
+  await page.getByRole('button', { name: 'Cancel' }).click();
   await page.getByRole('button', { name: 'The sea wall at dawn' }).click();
   await expect(page.getByText('1 of 2')).toBeVisible();
   await shoot('viewer');
@@ -38,6 +41,21 @@ test('a discussion', async ({ page, network, shoot }) => {
   await page.goto(`/post/${gone.id}`);
   await expect(page.getByText('Post unavailable')).toBeVisible();
   await shoot('unavailable');
+});
+
+test('a post with no replies', async ({ page, network, shoot }) => {
+  const quote = network.addPost({ author: 'bea_grows', text: 'Mind the nettles.', video: true });
+  const { id } = network.addPost({
+    author: 'odile_clay',
+    text: 'I did not mind the nettles.',
+    photos: 1,
+    sensitive: true,
+    quote,
+  });
+  await signIn(page);
+  await page.goto(`/post/${id}`);
+  await expect(page.getByText('No replies yet')).toBeAttached();
+  await shoot('no-replies');
 });
 
 test('search', async ({ page, shoot }) => {

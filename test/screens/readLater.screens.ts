@@ -6,7 +6,12 @@ const test = withReadLater(base);
 test('read later', async ({ page, network, service, shoot }) => {
   const { id } = network.addPost({ author: 'ada', text: `Worth an hour of your Sunday ${LINK}` });
   await signIn(page);
+  await page.context().route('**/api/read-later', (route) => route.abort());
   await page.goto('/settings/read-later');
+  await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  await shoot('failed');
+  await page.context().unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
   await connectReadeck(page, service.url, 'wrong');
   await expect(page.getByText('The service refused the token')).toBeVisible();
   await shoot('refused');

@@ -1,4 +1,4 @@
-import { expect, signIn, test } from '../support/browser/screens';
+import { expect, shown, signIn, test } from '../support/browser/screens';
 
 test('welcome', async ({ page, shoot }) => {
   await page.goto('/');
@@ -22,4 +22,7 @@ test('leaving', async ({ page, network, shoot }) => {
   await page.goto('/messages');
   await expect(page.getByRole('button', { name: 'Open diary' })).toBeVisible();
   await shoot('lost');
+  await page.getByRole('button', { name: 'Open diary' }).click();
+  await shown(page.getByText('Your diary still works'));
+  await shoot('lost-diary');
 });

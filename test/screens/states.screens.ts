@@ -1,5 +1,5 @@
 import { press } from '../support/browser/feed';
-import { expect, goOffline, signIn, test } from '../support/browser/screens';
+import { expect, goOffline, shown, signIn, test } from '../support/browser/screens';
 
 test.use({ networkOptions: { world: 'empty' } });
 
@@ -9,8 +9,6 @@ async function open(page, path) {
   await page.getByLabel('Search X').fill('celadon');
   await page.keyboard.press('Enter');
 }
-
-const shown = (locator) => expect(locator.filter({ visible: true }).first()).toBeVisible();
 
 /** The screens that have nothing to show until X answers. */
 const FETCHED = ['/messages', '/insights', '/profile/sam', '/post/20', '/search'];
@@ -35,11 +33,32 @@ for (const [state, fault] of Object.entries(FAULTS)) {
   });
 }
 
+test('a failed refresh, over what was saved', async ({ page, network, shoot }) => {
+  const { id } = network.addPost({ author: 'sam', text: 'Has anyone had luck with celadon?' });
+  const { conversationId } = network.addMessage({ from: 'sam', text: 'Any luck with celadon?' });
+  const saved = [`/post/${id}`, '/profile/sam', '/search', `/messages/${conversationId}`];
+  await signIn(page);
+  for (const path of saved) {
+    await open(page, path);
+    await shown(page.getByText('luck with'));
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    const lift = network.fail(READS, FAULTS.failed);
+    await press(page, 'Refresh');
+    await shown(page.getByRole('button', { name: 'Retry' }));
+    await shoot(`${path.split('/')[1]}-stale`);
+    lift();
+  }
+});
+
 const BARE = {
   'no-messages': ['/messages', 'No messages'],
   'no-drafts': ['/drafts', 'No drafts'],
   'no-insights': ['/insights', 'Not enough activity'],
   'no-results': ['/search', 'Nothing found'],
+  'no-posts': ['/profile/sam', 'What this account posts'],
+  'none-behind': ['/insights/sam/kinds/reply', 'No posts here'],
+  'no-conversation': ['/messages/new?handle=sam', 'Say hello'],
+  'account-gone': ['/profile/nobody_at_all', 'Account not found'],
   'entry-gone': ['/diary/20', 'Not in your diary'],
   'collection-gone': ['/collections/gone', 'Collection not found'],
 };

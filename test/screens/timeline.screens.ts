@@ -1,4 +1,4 @@
-import { press, scrollBy } from '../support/browser/feed';
+import { applyFilters, press, scrollBy } from '../support/browser/feed';
 import { expect, goOffline, signIn, swipe, test } from '../support/browser/screens';
 
 test('the timeline', async ({ page, shoot }) => {
@@ -16,6 +16,7 @@ test('the timeline', async ({ page, shoot }) => {
   await press(page, 'Cancel');
   await goOffline(page);
   await swipe(page.getByTestId('listed-post').nth(2), 'right');
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeVisible();
   await shoot('offline');
 });
 
@@ -47,5 +48,16 @@ test.describe('with nothing to read', () => {
     await press(page, 'Retry');
     await expect(page.getByText('No posts yet')).toBeVisible();
     await shoot('empty');
+    await press(page, 'Mentions', 'tab');
+    await expect(page.getByText('No mentions')).toBeVisible();
+    await shoot('no-mentions');
+  });
+
+  test('all filtered out', async ({ page, network, shoot }) => {
+    network.addPosts(3, () => ({ author: 'ada', photos: 1 }));
+    await signIn(page);
+    await applyFilters(page, 'Hide posts with images');
+    await expect(page.getByText('All filtered out')).toBeVisible();
+    await shoot('filtered-out');
   });
 });

@@ -8,6 +8,11 @@ test('usage and limits', async ({ page, network, shoot }) => {
   await page.goto('/settings/usage');
   await expect(page.getByText('Posts read')).toBeVisible();
   await shoot('usage');
+  await page.getByRole('textbox', { name: 'Daily budget' }).fill('lots');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Type an amount in dollars')).toBeVisible();
+  await page.getByText('X bills each post').scrollIntoViewIfNeeded();
+  await shoot('invalid');
   network.fail('home', { status: 429 });
   await page.goto('/timeline');
   await page.getByRole('button', { name: 'Refresh' }).click();

@@ -1,11 +1,16 @@
 import path from 'node:path';
+import { expect, type Locator } from '@playwright/test';
 import sharp from 'sharp';
 import { auditScreen } from './audit';
 import { test as base } from './fixtures';
 import { settle } from './settle';
 
-export { expect } from '@playwright/test';
+export { expect };
 export * from './actions';
+
+/** Waits for any match to show. The screens beneath the open one may hold others. */
+export const shown = (locator: Locator) =>
+  expect(locator.filter({ visible: true }).first()).toBeVisible();
 
 const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1112, height: 844 } };
 const SCHEMES = ['light', 'dark'];

@@ -6,23 +6,34 @@ import { withAccent } from './disguises';
 import { findLayoutFaults } from './layout';
 import { VIEWS } from './views';
 
-const turns = { light: 0, dark: 0 };
-
-/** What axe finds serious. Each call in a theme takes that theme's next accent. */
-export async function accessFaults(page: Page, scheme: 'light' | 'dark') {
-  const accent = ACCENTS[turns[scheme]++ % ACCENTS.length];
-  const restore = await withAccent(page, scheme, accent);
-  // The app has no frames, which spares axe a second page.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  const { violations } = await axe.analyze();
-  await restore();
-  return violations
+const serious = (violations, accent) =>
+  violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) =>
       nodes.map(({ html, failureSummary }) =>
         `${id} (${accent}): ${failureSummary} ${html}`.replace(/\s+/g, ' '),
       ),
     );
+
+/** Runs in a page that has axe. An accent changes only the contrast of what wears it. */
+async function findFaintAccents() {
+  const worn = document.querySelectorAll('[class*="bg-accent"], [class*="text-accent"]');
+  if (worn.length === 0) return [];
+  const options = { runOnly: ['color-contrast'], resultTypes: ['violations'], selectors: false };
+  return (await globalThis.axe.run(worn, options)).violations;
+}
+
+/** What axe finds serious: by all its rules as the page stands, then by contrast in each accent. */
+export async function accessFaults(page: Page, scheme: 'light' | 'dark') {
+  // The app has no frames, which spares axe a second page.
+  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  const faults = serious((await axe.analyze()).violations, 'as chosen');
+  for (const accent of ACCENTS) {
+    const restore = await withAccent(page, scheme, accent);
+    faults.push(...serious(await page.evaluate(findFaintAccents), accent));
+    await restore();
+  }
+  return faults;
 }
 
 export async function layoutFaults(page: Page) {
