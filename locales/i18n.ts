@@ -34,12 +34,12 @@ export type DateFormat = keyof typeof DATE_FORMATS;
 /** Keeps a date in a right-to-left script in one piece, whatever sentence it stands in. */
 const isolated = (text: string) => (/[\u0590-\u08ff]/.test(text) ? `\u2067${text}\u2069` : text);
 
-for (const [name, options] of Object.entries(DATE_FORMATS)) {
-  let format: Intl.DateTimeFormat | undefined;
-  i18n.services.formatter?.add(name, (time: number) =>
-    isolated((format ??= new Intl.DateTimeFormat(undefined, options)).format(time)),
-  );
-}
+const dates: Partial<Record<DateFormat, Intl.DateTimeFormat>> = {};
+export const formatTime = (time: number, name: DateFormat) =>
+  isolated((dates[name] ??= new Intl.DateTimeFormat(undefined, DATE_FORMATS[name])).format(time));
+
+for (const name of Object.keys(DATE_FORMATS) as DateFormat[])
+  i18n.services.formatter?.add(name, (time: number) => formatTime(time, name));
 
 let numbers: Intl.NumberFormat | undefined;
 export const formatNumber = (value: number) => (numbers ??= new Intl.NumberFormat()).format(value);
