@@ -2,7 +2,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CollectionSummary } from '@/db/collections/read';
 import { useGo } from '@/hooks/useGo';
-import { isImported } from '@/lib/transfer/imports';
 import { EntryList } from '../diary/EntryList';
 import { EmptyState } from '../ui/EmptyState';
 import { IconButton } from '../ui/IconButton';
@@ -63,9 +62,9 @@ export function CollectionDetail({
             action={type === 'manual' ? openDiary : undefined}
           />
         }
-        renderFooter={({ postId, matchedTerms }) => (
+        renderFooter={({ postId, matchedTerms, imported }) => (
           <MatchFooter
-            imported={isImported(id)}
+            imported={imported}
             terms={matchedTerms}
             onRemove={() => removePost(postId)}
           />

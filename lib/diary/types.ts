@@ -26,6 +26,8 @@ export interface ListedEntry {
   photos: (string | null)[];
   /** Why the collection being listed took it. */
   matchedTerms: string[];
+  /** An import put it in the collection being listed. */
+  imported: boolean;
 }
 
 export interface ShownAnnotation {

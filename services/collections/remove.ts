@@ -5,25 +5,28 @@ import { annotationsOf, entriesOf, membershipsOf } from '@/db/diary/read';
 import { deleteEntries } from '@/db/diary/tombstones';
 import type { CollectionItem } from '@/db/schema/collections';
 import { entryIdOf, revised } from '@/lib/records';
-import { isImported } from '@/lib/transfer/imports';
+import { cameByImport } from '@/lib/transfer/imports';
 import type { AccountContext } from '../context';
 
 const BATCH = 500;
 
 /** Of the posts just taken out, those that the user never touched and no other collection holds. */
 async function unwanted(reader: Reader, items: readonly CollectionItem[]) {
-  const postIds = items
-    .filter((item) => item.matchedTerms.length > 0 || isImported(item.collectionId))
-    .map((item) => item.postId);
+  const byPost = new Map(items.map((item) => [item.postId, item]));
+  const gathered = (await entriesOf(reader, [...byPost.keys()])).filter((entry) => {
+    const item = byPost.get(entry.postId);
+    return (
+      item && entry.keptAt === null && (item.matchedTerms.length > 0 || cameByImport(item, entry))
+    );
+  });
+  const postIds = gathered.map((entry) => entry.postId);
   const notes = await annotationsOf(reader, postIds.map(entryIdOf));
   const memberships = await membershipsOf(reader, postIds);
   const wanted = new Set([
     ...notes.map((note) => note.diaryEntryId),
     ...memberships.flatMap((item) => (item.deleted ? [] : entryIdOf(item.postId))),
   ]);
-  return (await entriesOf(reader, postIds))
-    .filter((entry) => entry.keptAt === null && !wanted.has(entry.id))
-    .map((entry) => entry.postId);
+  return gathered.filter((entry) => !wanted.has(entry.id)).map((entry) => entry.postId);
 }
 
 export const deleteCollection = (

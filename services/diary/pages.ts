@@ -6,6 +6,7 @@ import { excerptOf } from '@/lib/diary/notes';
 import { spellQuery } from '@/lib/diary/search';
 import type { DiaryView, ListedEntry } from '@/lib/diary/types';
 import { entryIdOf } from '@/lib/records';
+import { cameByImport } from '@/lib/transfer/imports';
 import type { AccountContext } from '../context';
 import { locateImages } from './localImages';
 
@@ -57,7 +58,7 @@ export async function readPage(
           row,
           annotations: written.get(row.id) ?? [],
           photoKeys: written.get(row.id)?.flatMap((each) => each.imageSyncKey ?? []) ?? [],
-          matchedTerms: items.find((item) => item.postId === row.postId)?.matchedTerms ?? [],
+          item: items.find(({ postId }) => postId === row.postId),
         })),
     };
   });
@@ -67,7 +68,7 @@ export async function readPage(
     found.map(({ row }) => row),
     found.flatMap(({ photoKeys }) => photoKeys.slice(0, PHOTOS_LISTED)),
   );
-  const entries = found.map(({ row, annotations, photoKeys, matchedTerms }) => ({
+  const entries = found.map(({ row, annotations, photoKeys, item }) => ({
     postId: row.postId,
     post: snapshotOf(row),
     archivedAt: row.archivedAt,
@@ -79,7 +80,8 @@ export async function readPage(
       query,
     ),
     photos: photoKeys.slice(0, PHOTOS_LISTED).map(uriOf),
-    matchedTerms,
+    matchedTerms: item?.matchedTerms ?? [],
+    imported: item !== undefined && cameByImport(item, row),
   }));
   return { entries, next, awaited, catchingUp };
 }

@@ -1,8 +1,14 @@
 import { listCollections } from '@/db/collections/read';
+import { MINUTE } from '@/lib/time';
+import { importIdOf } from '@/lib/transfer/imports';
+import { collect, diaryTexts } from '@/test/support/collections';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { incoming } from '@/test/support/transfer';
 import { archivedLike, pack, xArchive } from '@/test/support/zips';
+import { addByHand, removePost, restorePost } from '../../collections/membership';
+import { deleteCollection } from '../../collections/remove';
 import { readPage } from '../../diary/pages';
+import { refreshAll } from '../../refresh/refresh';
 import { importBookmarks } from './bookmarks';
 import { keepLinkedPost } from './link';
 import { importXArchive } from './xArchive';
@@ -45,6 +51,31 @@ describe('bookmarks', () => {
       tally: { entries: 100 },
     });
     expect(await x.account.db.read(listCollections)).toMatchObject([{ posts: 100 }]);
+  });
+
+  test('undoing an import takes what it brought, and spares what was added by hand', async () => {
+    const { account } = x;
+    const collectionId = importIdOf('bookmarks', x.me);
+    const { id: postId } = x.network.addPost({ text: 'kiln' });
+    const topic = await collect(account, ['kiln']);
+    await refreshAll(account);
+    await deleteCollection(account, { id: topic, withGathered: false });
+
+    // The second import writes over tombstones, so its items lack the automatic stamp.
+    for (let round = 0; round < 2; round++) {
+      x.time += MINUTE;
+      expect((await importBookmarks(account, 10)).tally).toEqual({ entries: 10 });
+      const returned = { collectionId, postId: (await newestPosts())[0].id };
+      await removePost(account, returned);
+      await restorePost(account, returned);
+      await addByHand(account, { collectionId, postId });
+      const filter = { kind: 'collection', id: collectionId };
+      const { entries } = await readPage(account, { filter, query: '' });
+      expect(entries.filter((entry) => !entry.imported)).toMatchObject([{ postId }]);
+
+      await deleteCollection(account, { id: collectionId, withGathered: true });
+      expect(await diaryTexts(account)).toEqual(['kiln']);
+    }
   });
 
   test('without access, nothing is called and no collection is made', async () => {
