@@ -1,8 +1,9 @@
 import { eq } from 'drizzle-orm';
 import { buildThread, reactionsTo } from '@/lib/discussion/thread';
 import type { Absence, Discussion, Progress } from '@/lib/discussion/types';
+import { conversationIdsOf, versionIdsOf } from '@/lib/post/facts';
 import type { Post } from '@/lib/post/types';
-import { insertMany } from '../bulk';
+import { insertMany, isAmong } from '../bulk';
 import type { Reader, Transaction } from '../database';
 import { findEntry } from '../diary/read';
 import { findPost } from '../posts';
@@ -29,12 +30,18 @@ async function archivedPost(reader: Reader, id: string): Promise<Post | null> {
 
 const itself = (post: Post): Post => ({ ...post, repost: null });
 
-const progressOf = (listing: Listing | null): Progress =>
-  listing ? (listing.cursor ? 'some' : 'all') : 'none';
+function progressOf(listings: readonly (Listing | null)[]): Progress {
+  if (listings.every((listing) => !listing)) return 'none';
+  return listings.every((listing) => listing && !listing.cursor) ? 'all' : 'some';
+}
+
+/** From the cache, or else from the diary. */
+export const knownPost = async (reader: Reader, id: string) =>
+  (await findPost(reader, id)) ?? (await archivedPost(reader, id));
 
 /** All that this device knows of the talk around a post. Null when it lacks the post itself. */
 export async function readDiscussion(reader: Reader, id: string): Promise<Discussion | null> {
-  const found = (await findPost(reader, id)) ?? (await archivedPost(reader, id));
+  const found = await knownPost(reader, id);
   if (!found) return null;
   const { quotedId } = found;
   const quoted = found.quoted ?? (quotedId ? await findPost(reader, quotedId) : null);
@@ -42,9 +49,12 @@ export async function readDiscussion(reader: Reader, id: string): Promise<Discus
   const cached = await reader
     .select({ post: posts.post })
     .from(posts)
-    .where(eq(posts.conversationId, post.conversationId));
+    .where(isAmong(posts.conversationId, conversationIdsOf(post)));
   const replies = await readListing(reader, { kind: 'replies', subject: id });
-  const quotes = await readListing(reader, { kind: 'quotes', subject: id });
+  const quotes = await Promise.all(
+    versionIdsOf(post).map((subject) => readListing(reader, { kind: 'quotes', subject })),
+  );
+  const quoting = quotes.flatMap((listing) => listing?.posts.map(itself) ?? []);
   const known = [...cached.map((row) => row.post), ...(replies?.posts ?? [])];
   const thread = buildThread(post, known.map(itself));
   return {
@@ -52,7 +62,7 @@ export async function readDiscussion(reader: Reader, id: string): Promise<Discus
     post,
     absence: await absenceOf(reader, id),
     parentAbsence: await absenceOf(reader, thread.missingParentId),
-    reactions: reactionsTo(post, thread.replies, quotes?.posts.map(itself) ?? []),
-    progress: { replies: progressOf(replies), quotes: progressOf(quotes) },
+    reactions: reactionsTo(post, thread.replies, quoting),
+    progress: { replies: progressOf([replies]), quotes: progressOf(quotes) },
   };
 }

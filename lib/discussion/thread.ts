@@ -1,3 +1,4 @@
+import { versionIdsOf } from '../post/facts';
 import { compareIds } from '../post/ids';
 import type { Post } from '../post/types';
 
@@ -33,7 +34,9 @@ export function buildThread(focus: Post, known: readonly Post[]): Thread {
   const others = latestVersions(known).filter((post) => post.firstId !== focus.firstId);
   const byFirstId = new Map([focus, ...others].map((post) => [post.firstId, post]));
   // A reply names the version that it answered, which an edit may have replaced.
-  const firstIds = new Map([focus, ...known].map((post) => [post.id, post.firstId]));
+  const firstIds = new Map(
+    [focus, ...known].flatMap((post) => versionIdsOf(post).map((id) => [id, post.firstId])),
+  );
   const parentOf = ({ inReplyToId: id }: Post) =>
     id === null ? undefined : byFirstId.get(firstIds.get(id) ?? id);
 

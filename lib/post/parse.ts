@@ -74,9 +74,11 @@ function readPost(wire: WirePost, includes: Includes, fetchedAt: number, nested 
   const quotedIds = [quotedId, ...(quoted ? versionsOf(quoted) : [])];
   const long = wire.note_tweet ?? wire.note_post;
   const counts = wire.public_metrics;
+  const versionIds = versionsOf(wire);
   return {
     id: wire.id,
-    firstId: versionsOf(wire)[0] ?? wire.id,
+    firstId: versionIds[0] ?? wire.id,
+    ...(versionIds.length > 1 && { versionIds }),
     author: includes.author(wire.author_id),
     ...readText(long?.text ?? wire.text, long?.entities ?? wire.entities, (link) => {
       if (media.length > 0 && isMediaLink(link)) return true;

@@ -36,6 +36,8 @@ export interface Post {
   id: string;
   /** The id before any edit: the same for every version of a post. */
   firstId: string;
+  /** Every version's id, oldest first. Only an edited post has them; read it by `versionIdsOf`. */
+  versionIds?: string[];
   author: Author;
   /** Ready to show: unescaped, links in their readable form, media and quote addresses removed. */
   text: string;

@@ -16,6 +16,7 @@ const author = z.object({
 export const postSchema: z.ZodMiniType<Post> = z.object({
   id: z.string(),
   firstId: z.string(),
+  versionIds: z.optional(z.array(z.string())),
   author,
   text: z.string(),
   entities: z.array(

@@ -149,3 +149,39 @@ test('quotes page to their end, even after a page token has expired', async () =
     await loadOlderReactions(x.account, root.id);
   expect((await read(root)).reactions).toHaveLength(PAGE_SIZE + 5);
 });
+
+describe('an edited post', () => {
+  function edit(post, text) {
+    const edited = x.network.editPost(post, text);
+    x.time += MINUTE;
+    return edited;
+  }
+
+  test.each([
+    ['starts the thread', () => undefined],
+    ['is itself a reply', () => say('eve', 'Root')],
+  ])('that %s shows the replies and quotes of every version', async (_, parent) => {
+    const first = say('ada', 'Teh klin', parent());
+    say('ada', 'Oops', say('ben', 'Typo', first));
+    say('cy', 'Quoting the first', undefined, { quote: first });
+    const second = edit(first, 'The klin');
+    say('cy', 'Still', second);
+    const third = edit(second, 'The kiln');
+    say('ben', 'Better', third);
+
+    expect(outline(await open(third))).toEqual(['Typo', '>Oops', 'Still', 'Better']);
+    await loadQuotes(x.account, third);
+    const { replies, reactions, unseenCount, progress } = await read(third);
+    expect(replies.filter((reply) => reply.detached)).toEqual([]);
+    expect(reactions.map(words)).toEqual(['Better', 'Still', 'Quoting the first', 'Typo']);
+    expect([unseenCount, progress]).toEqual([0, { replies: 'all', quotes: 'all' }]);
+  });
+
+  test('further down a branch keeps the replies to its earlier version', async () => {
+    const focus = say('ben', 'Focus', say('ada', 'Root'));
+    const reply = say('cy', 'Teh', focus);
+    say('eve', 'Typo', reply);
+    edit(reply, 'The');
+    expect(outline(await open(focus))).toEqual(['The', '>Typo']);
+  });
+});

@@ -3,6 +3,7 @@ import { extendListing } from '@/db/discussion/listings';
 import { cachePosts, findPost } from '@/db/posts';
 import type { Discussion } from '@/lib/discussion/types';
 import { failureOf, FailureError } from '@/lib/failure';
+import { conversationIdsOf, versionIdsOf } from '@/lib/post/facts';
 import type { Post } from '@/lib/post/types';
 import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
@@ -16,11 +17,14 @@ const MOST_LEVELS = 3;
 /** As many as fit in one query. */
 const MOST_BRANCHES = 10;
 
-const repliesTo = (post: Post) => `in_reply_to_tweet_id:${post.id}`;
+const anyOf = (operator: string, ids: readonly string[]) =>
+  ids.map((id) => `${operator}:${id}`).join(' OR ');
+const repliesTo = (ids: readonly string[]) => anyOf('in_reply_to_tweet_id', ids);
+const conversationOf = (post: Post) => anyOf('conversation_id', conversationIdsOf(post));
 
 /** Under a reply, the rest of a large conversation would be paid for and never shown. */
 const queryFor = (post: Post) =>
-  post.inReplyToId ? repliesTo(post) : `conversation_id:${post.conversationId}`;
+  post.inReplyToId ? repliesTo(versionIdsOf(post)) : conversationOf(post);
 
 /** Caches posts, and holds all that the discussion now shows so that it reads offline. */
 function keep(context: AccountContext, id: string, fetched: readonly Post[] = []) {
@@ -87,9 +91,10 @@ async function loadContinuation(context: AccountContext, id: string, discussion:
 
   let last = post;
   for (const { post: next } of replies)
-    if (next.inReplyToId === last.id && next.author.id === authorId) last = next;
-  const query = `conversation_id:${post.conversationId} from:${handle} to:${handle}`;
-  const page = await searchRecent(context, query, { sinceId: last.id });
+    if (versionIdsOf(last).includes(next.inReplyToId ?? '') && next.author.id === authorId)
+      last = next;
+  const query = `(${conversationOf(post)}) from:${handle} to:${handle}`;
+  const page = await searchRecent(context, query, { sinceId: last.firstId });
   return keep(context, id, page.posts);
 }
 
@@ -100,12 +105,13 @@ async function loadBranches(context: AccountContext, id: string, discussion: Dis
     const closed = replies
       .filter(({ post, unseenCount }) => unseenCount > 0 && unseenCount === post.replyCount)
       .map((reply) => reply.post)
-      .filter((post) => post.createdAt > horizon && !asked.has(post.id))
+      .filter((post) => post.createdAt > horizon)
+      .flatMap(versionIdsOf)
+      .filter((versionId) => !asked.has(versionId))
       .slice(0, MOST_BRANCHES);
     if (closed.length === 0) return;
-    closed.forEach((post) => asked.add(post.id));
-    const query = closed.map(repliesTo).join(' OR ');
-    const page = await searchRecent(context, query, { limit: PAGE_SIZE });
+    closed.forEach((versionId) => asked.add(versionId));
+    const page = await searchRecent(context, repliesTo(closed), { limit: PAGE_SIZE });
     ({ replies } = await keep(context, id, page.posts));
   }
 }

@@ -99,13 +99,15 @@ export function addPost(world: World, input: NewPost = {}): Post {
   return post;
 }
 
-/** Makes a new version with an id of its own. Lists then hold only that one. */
+/**
+ * Makes a new version with an id of its own and, unless it is a reply, a conversation of its own.
+ * Lists then hold only that one.
+ */
 export function editPost(world: World, ref: PostRef, text: string, at = world.now()): Post {
   const old = getPost(world, ref);
   const { authorId: author, quoteId: quote, placeId: place, replyTo, mediaIds, lang, counts } = old;
   countReferences(world, old, -1);
   const post = addPost(world, { text, at, author, quote, place, replyTo, mediaIds, lang, counts });
-  post.conversationId = old.conversationId;
   const versions = [...old.versions, post.id];
   for (const id of versions) getPost(world, id).versions = versions;
   return post;
