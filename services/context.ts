@@ -11,6 +11,8 @@ export interface AccountContext extends Writer {
   user: Author;
   db: Database;
   images: ImageStore;
+  /** Photos in messages. Like the messages, they are removed at sign-out. */
+  messageImages: ImageStore;
   session: Session;
   /** A random UUID. */
   newId: () => string;

@@ -2,6 +2,7 @@ import { inboxCursor, type InboxCursor } from '@/db/messages/cursor';
 import { listConversations, readHistory } from '@/db/messages/read';
 import { markRead } from '@/db/messages/write';
 import { conversationWith } from '@/services/messages/people';
+import { locateMessagePhoto } from '@/services/messages/photos';
 import { loadEarlierMessages, pollMessages, refreshMessages } from '@/services/messages/refresh';
 import { api, fromDatabase, fromService } from './api';
 
@@ -21,6 +22,7 @@ export const messagesApi = api.injectEndpoints({
       queryFn: fromDatabase(inboxCursor.read),
       providesTags: [inboxCursor.tag],
     }),
+    messagePhoto: build.query({ queryFn: fromService(locateMessagePhoto) }),
 
     markConversationRead: build.mutation({
       queryFn: fromService(({ db, user }, { id, upTo }: { id: string; upTo: number }) =>
@@ -40,6 +42,7 @@ export const {
   useConversationsQuery,
   useMessageHistoryQuery,
   useInboxCursorQuery,
+  useMessagePhotoQuery,
   useMarkConversationReadMutation,
   useRefreshMessagesMutation,
   useLoadEarlierMessagesMutation,

@@ -1,6 +1,6 @@
 import { lastAutomaticRun } from '@/db/collections/lastRun';
 import { refreshOnRequest } from '@/services/refresh/worker';
-import { mayRunAutomatically } from '@/services/usage/budget';
+import { roomInBudget } from '@/services/usage/budget';
 import { api, fromDatabase, fromService } from './api';
 
 export const { useRefreshMutation, useLastRunQuery, useWithinBudgetQuery } = api.injectEndpoints({
@@ -12,8 +12,9 @@ export const { useRefreshMutation, useLastRunQuery, useWithinBudgetQuery } = api
     }),
     withinBudget: build.query({
       // Neither a new day nor a new budget is a commit, so both are in the cache key instead.
-      queryFn: fromService((context, _key: { day: number; budget: number | null }) =>
-        mayRunAutomatically(context),
+      queryFn: fromService(
+        async (context, { posts }: { posts: number; day: number; budget: number | null }) =>
+          (await roomInBudget(context, 'postRead')) >= posts,
       ),
       providesTags: ['usage'],
     }),

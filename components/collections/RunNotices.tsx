@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { CollectionSummary } from '@/db/collections/read';
 import { useNow } from '@/hooks/useNow';
 import { usePreferences } from '@/hooks/usePreferences';
+import { SMALLEST_SEARCH } from '@/lib/search/reach';
 import { billingDay } from '@/lib/usage/prices';
 import { describeFailure } from '@/locales/failures';
 import { useDismissGapsMutation, useRunCollectionMutation } from '@/store/collections';
@@ -14,7 +15,11 @@ export function RunNotices({ collection }: { collection: CollectionSummary }) {
   const { t } = useTranslation();
   const when = useWhen();
   const [{ dailyBudget }] = usePreferences();
-  const withinBudget = useWithinBudgetQuery({ day: billingDay(useNow()), budget: dailyBudget });
+  const withinBudget = useWithinBudgetQuery({
+    posts: collection.searchNetwork ? SMALLEST_SEARCH : 1,
+    day: billingDay(useNow()),
+    budget: dailyBudget,
+  });
   const [dismissGaps] = useDismissGapsMutation();
   const [run, { isLoading: retrying }] = useRunCollectionMutation();
   const { id, state, searchNetwork, hasSearched, failure, gaps } = collection;

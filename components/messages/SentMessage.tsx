@@ -5,14 +5,10 @@ import { useAccount } from '@/hooks/useAccount';
 import { useNow } from '@/hooks/useNow';
 import { isGroup } from '@/lib/messages/conversationId';
 import type { MessageRow } from '@/lib/messages/rows';
-import { pictureUrl } from '@/lib/post/pictures';
 import { formatTime } from '@/locales/format';
-import { viewMedia } from '@/store/overlays';
 import { Avatar } from '../ui/Avatar';
-import { Icon } from '../ui/Icon';
-import { Picture } from '../ui/Picture';
-import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { Attachment } from './Attachment';
 import { Bubble } from './Bubble';
 import { nameOf } from './names';
 
@@ -35,7 +31,6 @@ function Day({ time }: { time: number }) {
 }
 
 export function SentMessage({ row }: { row: MessageRow }) {
-  const { t } = useTranslation();
   const { message, sender, startsDay, startsTurn, endsTurn } = row;
   const own = message.senderId === useAccount().user.id;
   const named = !own && isGroup(message.conversationId);
@@ -54,16 +49,8 @@ export function SentMessage({ row }: { row: MessageRow }) {
               {nameOf(sender)}
             </Text>
           )}
-          {message.media.map(({ url, alt, kind }, index) => (
-            <Tap
-              key={url}
-              label={alt || t(kind === 'photo' ? 'messages.photo' : 'messages.video')}
-              onPress={() => viewMedia(message.media, index)}
-              className="h-44 w-60 max-w-full items-center justify-center overflow-hidden rounded-card"
-            >
-              <Picture uri={pictureUrl(url, 'small')} className="absolute size-full bg-control" />
-              {kind !== 'photo' && <Icon name="play-circle" size={48} tone="onPicture" />}
-            </Tap>
+          {message.media.map((media) => (
+            <Attachment key={media.url} media={media} />
           ))}
           <Bubble text={message.text} entities={message.entities} own={own} />
           {endsTurn && (

@@ -8,6 +8,7 @@ import { Progress } from '@/components/ui/Progress';
 import { Section } from '@/components/ui/Section';
 import { Text } from '@/components/ui/Text';
 import { useUsage } from '@/hooks/useUsage';
+import { affordable } from '@/lib/usage/budget';
 import { formatDollars, LARGEST_BUDGET, readBudget } from '@/lib/usage/dollars';
 import { showToast } from '@/store/overlays';
 
@@ -42,7 +43,7 @@ export function BudgetForm({ spent }: { spent: number }) {
           })}
         </Text>
         {budget ? <Progress label={t('network.usage.budgetUsed')} value={spent / budget} /> : null}
-        {budget !== null && spent >= budget && (
+        {budget !== null && affordable(budget - spent, 'postRead') < 1 && (
           <Banner
             icon="pause-circle"
             tint="warn"

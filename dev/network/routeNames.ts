@@ -30,6 +30,7 @@ export type RouteName =
   | 'altText'
   | 'messages'
   | 'conversation'
+  | 'messagePhoto'
   | 'sendMessage'
   | 'createGroup'
   | 'picture'

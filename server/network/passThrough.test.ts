@@ -32,6 +32,7 @@ test('it reaches only the listed paths', async () => {
     ['DELETE', '/2/users/1'],
     ['GET', '/2/users/1/blocking'],
     ['GET', '/2/users/1%2Fblocking'],
+    ['GET', '/2/dm_conversations/media/1/2/..%2Fa.jpg'],
   ]) {
     expect((await session.callBackend(`/api/network${path}`, { method })).status).toBe(404);
   }

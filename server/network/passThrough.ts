@@ -18,6 +18,7 @@ const LISTED = {
     '/2/tweets/:id/quote_tweets',
     '/2/tweets/search/recent',
     '/2/dm_events',
+    '/2/dm_conversations/media/:id/:media/:file',
   ],
   POST: [
     '/2/tweets',
@@ -46,7 +47,7 @@ type Call = FastifyRequest<{
 function networkPath(pattern: string, { params, url }: Call) {
   const path = pattern.replace(/:(\w+)/g, (_, name: string) => {
     const value = params[name] ?? '';
-    if (!/^[\w-]+$/.test(value)) throw new Refusal(404, 'notFound');
+    if (!/^[\w-]+(\.\w+)?$/.test(value)) throw new Refusal(404, 'notFound');
     return value;
   });
   return url.includes('?') ? path + url.slice(url.indexOf('?')) : path;

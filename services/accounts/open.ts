@@ -32,6 +32,7 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
   const deviceId = await deviceIdOf(device);
   const db = await openNamed(device, databaseName);
   const images = device.openImageStore(user.id);
+  const messageImages = device.openImageStore(`${user.id}-messages`);
   const lifetime = new AbortController();
   const { signal } = lifetime;
 
@@ -48,6 +49,7 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
     deviceId,
     db,
     images,
+    messageImages,
     session,
     now,
     newId,
@@ -68,7 +70,11 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
       await db.close();
       if (remove === 'nothing') return;
 
-      await Promise.allSettled([forgetReadLater(context, device.secrets), device.clearLeftovers()]);
+      await Promise.allSettled([
+        forgetReadLater(context, device.secrets),
+        messageImages.removeAll(),
+        device.clearLeftovers(),
+      ]);
       if (remove === 'caches') return;
 
       await device.deleteDatabase(databaseName);

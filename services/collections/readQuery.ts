@@ -1,14 +1,12 @@
 import type { Gap, SearchCursor } from '@/lib/collections/types';
 import { onFailure } from '@/lib/failure';
 import { timeOfId } from '@/lib/post/ids';
-import { SEARCH_REACH_MS } from '@/lib/search/reach';
+import { SEARCH_REACH_MS, SMALLEST_SEARCH } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
 import type { RangeOptions } from '../network/pages';
 import type { CallOptions } from '../network/request';
 import { searchRecent } from '../network/search';
 import { checkMayCall } from '../refresh/permit';
-
-const SMALLEST_PAGE = 10;
 
 interface Reading {
   query: string;
@@ -39,11 +37,11 @@ export async function readQuery(
   const posts = [...page.posts];
   let { newestId, oldestId } = page;
   // A page counts as at least the smallest, so that a run of empty ones comes to an end.
-  let room = most - Math.max(posts.length, SMALLEST_PAGE);
-  while (page.nextToken && room >= SMALLEST_PAGE) {
+  let room = most - Math.max(posts.length, SMALLEST_SEARCH);
+  while (page.nextToken && room >= SMALLEST_SEARCH) {
     page = await ask({ limit: room, pageToken: page.nextToken });
     posts.push(...page.posts);
-    room -= Math.max(page.posts.length, SMALLEST_PAGE);
+    room -= Math.max(page.posts.length, SMALLEST_SEARCH);
     newestId ??= page.newestId;
     oldestId = page.oldestId ?? oldestId;
   }

@@ -22,6 +22,10 @@ export async function storeEvents(tx: Transaction, userId: string, page: readonl
     })),
   );
   const messages = events.filter((event) => event.kind === 'message');
-  await putCorrespondents(tx, events.flatMap(peopleIn));
+  // A participant who came without a name is left for `nameParticipants`.
+  const described = events.flatMap((event) =>
+    peopleIn(event).filter((person) => person.handle || person === event.sender),
+  );
+  await putCorrespondents(tx, described);
   await putMessages(tx, userId, messages, sightings);
 }

@@ -3,7 +3,7 @@ import { isPollDue } from '@/lib/messages/pacing';
 import type { AccountContext } from '../context';
 import type { CallOptions } from '../network/request';
 import { settleMessages } from '../outbox/flush';
-import { mayRunAutomatically } from '../usage/budget';
+import { roomInBudget } from '../usage/budget';
 import { nameParticipants } from './people';
 import { pullEarlierMessages, pullMessages } from './pull';
 
@@ -23,7 +23,7 @@ export async function pollMessages(context: AccountContext, options: CallOptions
   const { online, foreground, session, db } = context;
   if (!online.get() || !foreground.get() || !session.scopes().includes('dm.read')) return false;
   if (!isPollDue(await db.read(inboxCalls.read), context.now())) return false;
-  if (options.automatic && !(await mayRunAutomatically(context))) return false;
+  if (options.automatic && (await roomInBudget(context, 'messageRead')) < 1) return false;
   await refreshMessages(context, options);
   return true;
 }

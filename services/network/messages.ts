@@ -5,9 +5,9 @@ import { readText } from '@/lib/post/text';
 import type { Author, Entity, Media } from '@/lib/post/types';
 import { listOf, maybe, readEach, wireAttachments, wireEntities, wireId } from '@/lib/post/wire';
 import type { AccountContext } from '../context';
-import { MEDIA_FIELDS, pageQuery, USER_FIELDS, type PageOptions } from './pages';
+import { MEDIA_FIELDS, USER_FIELDS, type PageOptions } from './pages';
 import { receiptOf } from './receipt';
-import { request, type CallOptions } from './request';
+import { request, requestBytes, type CallOptions } from './request';
 import { requireScope } from './scopes';
 
 export interface MessageEvent {
@@ -56,16 +56,18 @@ export async function fetchMessageEvents(
 ): Promise<{ events: MessageEvent[]; nextToken: string | null }> {
   requireScope(context, 'dm.read');
   const query = {
-    ...pageQuery(options, 1),
+    pagination_token: options.pageToken,
     'dm_event.fields':
       'attachments,created_at,dm_conversation_id,entities,participant_ids,sender_id,text',
-    expansions: 'sender_id,participant_ids,attachments.media_keys',
+    // A new group names up to 49 people, each billed, so automatic work looks them up one by one.
+    expansions: `sender_id,attachments.media_keys${options.automatic ? '' : ',participant_ids'}`,
     'user.fields': USER_FIELDS,
     'media.fields': MEDIA_FIELDS,
   };
+  const page = { wanted: options.limit, smallest: 1 };
   const reply = await request(
     context,
-    { endpoint: 'messages', path: '/2/dm_events', query, reads: 'messageRead' },
+    { endpoint: 'messages', path: '/2/dm_events', query, page, reads: 'messageRead' },
     options,
   );
   const includes = indexIncludes(reply);
@@ -88,6 +90,10 @@ export async function fetchMessageEvents(
   });
   return { events, nextToken: reply.meta?.next_token ?? null };
 }
+
+/** `name` comes from `guardedPhotoName`. The call goes to the API, whichever host a message names. */
+export const fetchMessagePhoto = (context: AccountContext, name: string) =>
+  requestBytes(context, { endpoint: 'messagePhoto', path: `/2/dm_conversations/media/${name}` });
 
 /** Throws `inboxClosed`, `encryptionRequired` or `duplicate` when that is the reason. */
 export async function sendMessage(

@@ -1,7 +1,7 @@
 import { listedId } from '@/lib/post/facts';
 import { parsePosts, type ParsedPosts } from '@/lib/post/parse';
 import type { AccountContext } from '../context';
-import { request, type CallOptions, type NetworkRequest } from './request';
+import { LARGEST_PAGE, request, type CallOptions, type NetworkRequest } from './request';
 
 export const USER_FIELDS = 'name,username,profile_image_url';
 export const MEDIA_FIELDS = 'type,url,preview_image_url,width,height,alt_text,variants';
@@ -40,27 +40,25 @@ export interface PostPage extends ParsedPosts {
   oldestId: string | null;
 }
 
-export const pageQuery = ({ limit = 100, pageToken }: PageOptions, smallestPage: number) => ({
-  max_results: Math.min(100, Math.max(smallestPage, limit)),
-  pagination_token: pageToken,
-});
+export type PageCall = NetworkRequest & { smallestPage: number };
 
 export async function fetchPage(
   context: AccountContext,
-  { smallestPage, ...call }: NetworkRequest & { smallestPage: number },
+  { smallestPage, ...call }: PageCall,
   options: RangeOptions = {},
 ): Promise<PostPage> {
-  const { sinceId, untilId, startTime } = options;
+  const { limit = LARGEST_PAGE, pageToken, sinceId, untilId, startTime } = options;
   const query = {
     ...call.query,
-    ...pageQuery(options, smallestPage),
+    pagination_token: pageToken,
     since_id: sinceId,
     until_id: untilId,
     start_time:
       startTime && !sinceId ? new Date(startTime).toISOString().replace(/\.\d+/, '') : null,
     ...POST_FIELDS,
   };
-  const reply = await request(context, { ...call, query, reads: 'postRead' }, options);
+  const page = { wanted: limit, smallest: smallestPage };
+  const reply = await request(context, { ...call, query, page, reads: 'postRead' }, options);
   const parsed = parsePosts(reply, context.now());
   const ids = parsed.posts.map(listedId);
   return {

@@ -1,7 +1,7 @@
 import type { Coordinates, Place } from '@/lib/compose/types';
 import { timeOfId } from '@/lib/post/ids';
 import { readEach, wirePost } from '@/lib/post/wire';
-import { SEARCH_REACH_MS } from '@/lib/search/reach';
+import { SEARCH_REACH_MS, SMALLEST_SEARCH } from '@/lib/search/reach';
 import type { AccountContext } from '../context';
 import { fetchPage, type PostPage, type RangeOptions } from './pages';
 import { request, type CallOptions } from './request';
@@ -9,7 +9,6 @@ import { request, type CallOptions } from './request';
 export const LONGEST_QUERY = 512;
 
 const SEARCH = { endpoint: 'search', path: '/2/tweets/search/recent' };
-const SMALLEST_PAGE = 10;
 
 /** `query` is in the network's syntax. Bounds past the search's reach, which it refuses, are safe. */
 export async function searchRecent(
@@ -23,7 +22,7 @@ export async function searchRecent(
     return { posts: [], related: [], nextToken: null, newestId: null, oldestId: null };
   return fetchPage(
     context,
-    { ...SEARCH, query: { query }, smallestPage: SMALLEST_PAGE },
+    { ...SEARCH, query: { query }, smallestPage: SMALLEST_SEARCH },
     {
       ...options,
       sinceId: sinceId && timeOfId(sinceId) > horizon ? sinceId : null,
@@ -43,7 +42,7 @@ export async function fetchNearbyPlaces(
 ): Promise<Place[]> {
   const query = {
     query: `point_radius:[${lon.toFixed(2)} ${lat.toFixed(2)} 5km]`,
-    max_results: SMALLEST_PAGE,
+    max_results: SMALLEST_SEARCH,
     'tweet.fields': 'geo',
     expansions: 'geo.place_id',
     'place.fields': 'full_name',

@@ -30,7 +30,7 @@ test('a refresh starts a sync, and does not wait for it', async () => {
 });
 
 test('the daily budget stops automatic runs, and never one that the user asks for', async () => {
-  reader.preferences.set({ ...reader.preferences.get(), dailyBudget: 0.01 });
+  reader.preferences.set({ ...reader.preferences.get(), dailyBudget: 0.065 });
   const id = await collect(reader, ['kiln'], { searchNetwork: true });
   x.network.addPosts(3, (n) => ({ author: 'ada', text: `kiln ${n}` }));
   await refreshAll(reader, { automatic: true });

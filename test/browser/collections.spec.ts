@@ -150,7 +150,7 @@ test('deleting a collection with its gathered posts spares the one that was swip
 });
 
 test.describe(() => {
-  test.use({ backendOptions: { env: { DAILY_BUDGET: '0.001' } } });
+  test.use({ backendOptions: { env: { DAILY_BUDGET: '0.045' } } });
 
   test('a hidden tab refreshes every 15 minutes, until the budget is spent', async ({
     page,
@@ -177,6 +177,6 @@ test.describe(() => {
     await expect(page.getByText('1 new post, 1 added to collections.')).toBeVisible();
     await page.goto('/collections');
     await page.getByRole('button', { name: /Pots/ }).click();
-    await expect(page.getByText("Automatic refresh has used today's budget.")).toBeVisible();
+    await expect(page.getByText("Too little of today's budget is left")).toBeVisible();
   });
 });

@@ -29,7 +29,7 @@ test('messages are counted, read by day, and answered, offline too', async ({ pa
   await page.getByRole('button', { name: /2 unread.*The view/ }).click();
   await expect(page.getByRole('heading', { level: 2 })).toHaveCount(2);
   await expect(page.getByRole('link', { name: 'example.com/menu' })).toBeVisible();
-  await expect(button(page, 'A harbour')).toBeVisible();
+  await expect(button(page, 'A harbour').locator('img')).toHaveJSProperty('naturalWidth', 1600);
   await send(page, 'Count me in');
   await expect(page.getByTestId('message')).toHaveCount(3);
 

@@ -18,3 +18,16 @@ test('an unread conversation is read and answered', async () => {
   expect(await screen.findByText('You: Count me in')).toBeOnTheScreen();
   expect(screen.queryByText('1 unread')).toBeNull();
 });
+
+test("a message's photo says why it failed, and after Retry shows from the device", async () => {
+  const app = await renderApp();
+  app.network.addMessage({ from: 'ben', text: 'The view', photo: { alt: 'A harbour' } });
+  app.network.fail('messagePhoto', { status: 503, times: 1 });
+  await app.signIn();
+  await press('tab', 'Messages');
+  await press('button', /The view/);
+  await screen.findByText(/This photo didn't load. X is having trouble/);
+  await press('button', 'Retry');
+  const photo = await screen.findByRole('button', { name: 'A harbour' });
+  expect(photo.find(({ props }) => props.uri).props.uri).toMatch(/^file:.*-messages\//);
+});

@@ -28,6 +28,7 @@ export async function openTestAccount({ connection = connect(), ...overrides } =
     deviceId: randomUUID(),
     db,
     images: memoryImages(),
+    messageImages: memoryImages(),
     session: {
       callBackend: unreachable,
       callNetwork: unreachable,

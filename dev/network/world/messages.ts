@@ -36,6 +36,7 @@ export function addMessage(world: World, input: NewMessage): Message {
   const media = photo
     ? [addMedia(world, photo === true ? {} : photo)]
     : mediaOf(world, { mediaIds: input.mediaIds ?? [] });
+  for (const item of media) item.messageId = id;
   const added = media.map((item) => ({
     short: newShortUrl(world),
     expanded: `https://x.com/messages/media/${id}`,

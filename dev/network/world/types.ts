@@ -68,6 +68,8 @@ export interface Media {
   scene?: Scene;
   /** Varies the drawing of the scene. */
   seed: string;
+  /** Set once it is sent in a message, which makes a photo private. */
+  messageId?: string;
   upload?: { ownerId: string; category: string; bytes: Buffer };
 }
 

@@ -1,5 +1,7 @@
+import sharp from 'sharp';
 import * as z from 'zod';
 import { DAY } from '@/lib/time';
+import { drawScene } from '../../pictures/scenes';
 import { addGroup, addMessage, pairId, type NewMessage } from '../../world/messages';
 import { newestFirst } from '../../world/posts';
 import type { ApiCall, Endpoint } from '../endpoint';
@@ -89,6 +91,25 @@ export const messages: Endpoint[] = [
     path: '/2/dm_conversations/with/:id/dm_events',
     answer: (call) =>
       events(call, pairId(call.viewer.id, checkId('participant_id', call.params.id))),
+  },
+  {
+    name: 'messagePhoto',
+    path: '/2/dm_conversations/media/:id/:media/:file',
+    // Assumed to be that of the other lookups.
+    limit: 900,
+    scope: 'dm.read',
+    answer(call) {
+      const message = call.world.messages.find(({ id }) => id === call.params.id);
+      const media = call.world.media.get(call.params.media ?? '');
+      if (!message || media?.messageId !== message.id || !isMember(call, message.conversationId))
+        throw forbidden('You are not a participant of this conversation.');
+      return (
+        media.upload?.bytes ??
+        sharp(Buffer.from(drawScene(media)))
+          .jpeg()
+          .toBuffer()
+      );
+    },
   },
   {
     ...WRITE,
