@@ -80,7 +80,7 @@ export function TermsField({
         autoCorrect={false}
         enterKeyHint="enter"
         onChangeText={(text) => {
-          setTyped(text);
+          setTyped(text.trimStart());
           setProblem(undefined);
           if (text.length > typed.length && endsTerm(text)) take(text);
         }}

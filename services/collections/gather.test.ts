@@ -7,6 +7,7 @@ import { makePost } from '@/test/support/posts';
 import { accountOnNetwork } from '@/test/support/onNetwork';
 import { saveNote } from '../diary/annotations';
 import { archivePost } from '../diary/archive';
+import { readPage } from '../diary/pages';
 import { refreshAll } from '../refresh/refresh';
 import { addByHand, removePost, restorePost } from './membership';
 import { acceptOffers, declineOffers } from './offers';
@@ -201,4 +202,14 @@ describe('deleting a collection of 50 gathered posts', () => {
     await deleteCollection(reader, { id, withGathered: true });
     expect(await diaryTexts(reader)).toEqual(['kiln 3', 'kiln 4']);
   });
+});
+
+test('the posts of one run are newest first in the diary, however long the run takes', async () => {
+  const ticking = await x.open(undefined, { now: () => ++x.time });
+  x.network.addUser({ handle: 'far', followed: false });
+  x.network.addPosts(3, (n) => ({ author: 'far', text: `kiln ${n}` }));
+  await collect(ticking, ['kiln'], { searchNetwork: true });
+  await refreshAll(ticking);
+  const { entries } = await readPage(ticking, { filter: { kind: 'all' }, query: '' });
+  expect(entries.map(({ post }) => post.text)).toEqual(['kiln 3', 'kiln 2', 'kiln 1']);
 });

@@ -65,7 +65,9 @@ export async function gather(
       passedOver.push(post);
       continue;
     }
-    if (!entry) created.set(post.firstId, newEntry(context, post, 'gathered'));
+    // One time for the whole run, so that the diary lists its posts newest first.
+    if (!entry)
+      created.set(post.firstId, { ...newEntry(context, post, 'gathered'), archivedAt: at });
     added.push(newItem(context, find, at));
   }
   await putEntries(tx, [...created.values()]);
