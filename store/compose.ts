@@ -65,3 +65,5 @@ export const {
   useLocationNoticeQuery,
   useDismissLocationNoticeMutation,
 } = composeApi;
+
+export { sentUnattended } from '@/services/outbox/worker';

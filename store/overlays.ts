@@ -33,8 +33,11 @@ export const overlays = {
 export const showToast = (toast: Toast) => overlays.toast.set(toast);
 
 /** Says what went wrong. Takes a thrown error or an endpoint's `error`. */
-export const showFailure = (error: unknown, action?: Action) =>
+export function showFailure(error: unknown, action?: Action): void {
+  // The store aborts its running work when an account's screens close, which is no failure.
+  if ((error as Error | undefined)?.name === 'AbortError') return;
   showToast({ text: describeFailure(error), icon: 'alert-circle', action });
+}
 
 export function showMenu(menu: Menu): void {
   overlays.menu.get()?.onCancel?.();

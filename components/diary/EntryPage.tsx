@@ -46,10 +46,15 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
 
   return (
     <>
+      {deleted && (
+        <Banner
+          icon="alert-circle"
+          tint="warn"
+          text={t('diary.entry.deletedElsewhere')}
+          className="mx-3 mt-2"
+        />
+      )}
       <Body ref={page}>
-        {deleted && (
-          <Banner icon="alert-circle" tint="warn" text={t('diary.entry.deletedElsewhere')} />
-        )}
         <Snapshot entry={entry} />
         {!deleted && <EntryCollections entry={entry} />}
         <View className="gap-2.5 pt-2" onLayout={showAddition}>

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useGo } from '@/hooks/useGo';
 import type { DiaryView } from '@/lib/diary/types';
 import { useSyncProgressQuery } from '@/store/sync';
+import { NotSyncedYet } from '../sync/NotSyncedYet';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loaded';
 
@@ -26,13 +27,16 @@ export function NoEntries({ filter, query, onShowAll }: DiaryView & { onShowAll:
       ? { label: t('diary.empty.searchAll'), onPress: onShowAll }
       : undefined;
   return (
-    <EmptyState
-      icon={ICONS[cause]}
-      title={t(`diary.empty.${cause}.title`)}
-      hint={t(`diary.empty.${cause}.hint`)}
-      action={
-        cause === 'all' ? { label: t('diary.menu.import'), onPress: () => go('Transfer') } : widen
-      }
-    />
+    <>
+      <NotSyncedYet />
+      <EmptyState
+        icon={ICONS[cause]}
+        title={t(`diary.empty.${cause}.title`)}
+        hint={t(`diary.empty.${cause}.hint`)}
+        action={
+          cause === 'all' ? { label: t('diary.menu.import'), onPress: () => go('Transfer') } : widen
+        }
+      />
+    </>
   );
 }

@@ -6,7 +6,7 @@ import { stageOf } from '@/lib/compose/draft';
 import { isCopyOf } from '@/lib/compose/match';
 import type { Draft } from '@/lib/compose/types';
 import { perAccount, type AccountContext } from '../context';
-import { deliver, investigate, settle } from './deliver';
+import { deliver, investigate, sentDraftIds, settle } from './deliver';
 
 /** Only the holder of this lock sends. A draft that it finds `sending` was cut off by a crash. */
 const turnsOf = perAccount(() => new Mutex());
@@ -28,14 +28,18 @@ const claim = (context: AccountContext, id: string, isWanted: (draft: Draft) => 
     return draft;
   });
 
-/** Sends what is queued, in order, and looks into whatever may have gone out. */
+/** Sends what is queued, in order, and looks into whatever may have gone out. Returns what did. */
 export const flushOutbox = (context: AccountContext) =>
   turnsOf(context).runExclusive(async () => {
     const stepFor = (draft: Draft) => nextStep(context, draft);
+    const sent: Draft[] = [];
     for (const { id } of (await context.db.read(listSubmitted)).filter(stepFor)) {
       const draft = await claim(context, id, stepFor);
-      if (draft) await stepFor(draft)?.(context, draft);
+      if (!draft) continue;
+      await stepFor(draft)?.(context, draft);
+      if (sentDraftIds(context).has(id)) sent.push(draft);
     }
+    return sent;
   });
 
 /** Clears the failed messages that have turned up in the inbox after all. */

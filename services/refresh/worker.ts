@@ -1,4 +1,5 @@
-import { FailureError } from '@/lib/failure';
+import { FailureError, failureOf, type Failure } from '@/lib/failure';
+import { createObservable } from '@/lib/observable';
 import { quietly } from '@/lib/quietly';
 import { perAccount, type AccountContext } from '../context';
 import { onCommit, onTimedRefresh, onTurn, onWake } from '../triggers';
@@ -9,10 +10,22 @@ const FRESH_FOR_MS = 30_000;
 
 const freshnessOf = perAccount(() => ({ until: 0 }));
 
+/** The refresh that runs as the app opens or returns. Its failure stands until any refresh works. */
+export const catchUpOf = perAccount(() => ({
+  busy: createObservable(false),
+  failure: createObservable<Failure | null>(null),
+}));
+
 async function refreshInView(context: AccountContext, options: RefreshOptions) {
   freshnessOf(context).until = context.now() + FRESH_FOR_MS;
   try {
-    await refreshAll(context, options);
+    await refreshAll(context, {
+      ...options,
+      onTimeline(failure) {
+        if (!failure) catchUpOf(context).failure.set(null);
+        options.onTimeline?.(failure);
+      },
+    });
   } catch (error) {
     freshnessOf(context).until = 0;
     throw error;
@@ -31,10 +44,15 @@ export const refreshOnRequest = (context: AccountContext) =>
 export function startRefreshing(context: AccountContext): void {
   const { foreground, online } = context;
   const freshness = freshnessOf(context);
+  const catchUp = catchUpOf(context);
 
   function refresh(automatic: boolean) {
-    if (foreground.get() && online.get() && context.now() >= freshness.until)
-      quietly(refreshInView(context, { automatic }));
+    if (!foreground.get() || !online.get() || context.now() < freshness.until) return;
+    if (automatic) return quietly(refreshInView(context, { automatic }));
+    catchUp.busy.set(true);
+    void refreshOnRequest(context)
+      .catch((error: unknown) => catchUp.failure.set(failureOf(error)))
+      .finally(() => catchUp.busy.set(false));
   }
 
   onCommit(
