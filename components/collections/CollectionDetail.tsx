@@ -25,6 +25,7 @@ export function CollectionDetail({
   const openDiary = { label: t('collections.detail.empty.openDiary'), onPress: () => go('Diary') };
   return (
     <Screen
+      named
       title={name}
       subtitle={t('collections.posts', { count: posts })}
       actions={
