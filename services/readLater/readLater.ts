@@ -9,6 +9,7 @@ import {
 import { ROUTES } from '@/protocol/routes';
 import type { AccountContext } from '../context';
 import { bodyOf, postJson } from '../session/auth';
+import type { Reply } from '../session/wholeReply';
 import type { Call } from '../session/types';
 import { keepAccounts, knownAccounts } from './handles';
 
@@ -21,7 +22,7 @@ async function ask({ session }: AccountContext, path: string, call?: Call) {
   throw new FailureError(refusal ? { kind: refusal.error } : { kind: 'unreachable' });
 }
 
-async function keepListed(context: AccountContext, secrets: Secrets, reply: Response) {
+async function keepListed(context: AccountContext, secrets: Secrets, reply: Reply) {
   const listed = await bodyOf(reply, accountsReply);
   if (!listed) throw new FailureError({ kind: 'unreachable' });
   await keepAccounts(context, secrets, listed.accounts);

@@ -9,6 +9,7 @@ import {
 import { errorReply } from '@/protocol/errors';
 import { ROUTES } from '@/protocol/routes';
 import { send, type Link } from './send';
+import type { Reply } from './wholeReply';
 import type { Call } from './types';
 
 const REFUSALS = ['signedOut', 'codeRefused', 'notAllowed', 'clientRefused'] as const;
@@ -20,11 +21,11 @@ export const postJson = (body: object): Call => ({
 });
 
 /** A reply's body, or undefined when it has another shape, as a proxy's error page does. */
-export const bodyOf = async <T>(reply: Response, schema: ZodMiniType<T>) =>
+export const bodyOf = async <T>(reply: Reply, schema: ZodMiniType<T>) =>
   schema.safeParse(await reply.json().catch(() => null)).data;
 
 /** Only the backend's own word counts as a refusal: a bare 401 may be a proxy's. */
-async function read<T>(reply: Response, schema: ZodMiniType<T>): Promise<T> {
+async function read<T>(reply: Reply, schema: ZodMiniType<T>): Promise<T> {
   if (!reply.ok) {
     const code = (await bodyOf(reply, errorReply))?.error;
     throw new FailureError({ kind: REFUSALS.find((kind) => kind === code) ?? 'unreachable' });

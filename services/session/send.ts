@@ -2,7 +2,7 @@ import { FailureError } from '@/lib/failure';
 import type { Observable } from '@/lib/observable';
 import type { Client } from '@/protocol/auth';
 import type { Call } from './types';
-import { wholeReply } from './wholeReply';
+import { wholeReply, type Reply } from './wholeReply';
 
 /** How this device reaches the outside. */
 export interface Link {
@@ -20,7 +20,7 @@ export async function send(
   url: string,
   { signal, timeoutMs = TIMEOUT_MS, body, ...init }: Call,
   lifetime?: AbortSignal,
-): Promise<Response> {
+): Promise<Reply> {
   const stops = [signal, lifetime];
   const isCancelled = () => stops.some((stop) => stop?.aborted);
   if (isCancelled()) throw new FailureError({ kind: 'cancelled' });

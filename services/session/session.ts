@@ -4,6 +4,7 @@ import { GENERATION_HEADER, ROUTES } from '@/protocol/routes';
 import { refreshSession } from './auth';
 import { send, type Link } from './send';
 import type { Call, Session } from './types';
+import type { Reply } from './wholeReply';
 
 export interface Credentials extends Omit<SessionReply, 'sessionToken'> {
   /** A browser keeps no token across a reload, so it starts without one. */
@@ -22,7 +23,7 @@ interface Owner {
 }
 
 /** A reply, with the generation of the network's token if the call carried one. */
-type Attempt = (held: Credentials) => Promise<{ reply: Response; generation?: number }>;
+type Attempt = (held: Credentials) => Promise<{ reply: Reply; generation?: number }>;
 
 /** A browser may need a session token, then another device's newer grant, then a new one. */
 const MOST_ATTEMPTS = 4;
@@ -60,7 +61,7 @@ export function createSession(link: Link, initial: Credentials, owner: Owner): S
     await refreshing;
   }
 
-  async function authorized(attempt: Attempt): Promise<Response> {
+  async function authorized(attempt: Attempt): Promise<Reply> {
     if (lost) lose();
     if (!current.sessionToken) await replace(current);
 

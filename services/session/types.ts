@@ -1,3 +1,5 @@
+import type { Reply } from './wholeReply';
+
 export interface Call {
   method?: 'GET' | 'POST' | 'PUT' | 'DELETE';
   headers?: Record<string, string>;
@@ -12,9 +14,9 @@ export interface Call {
  * `offline` only when nothing was sent.
  */
 export interface Session {
-  callBackend(path: string, call?: Call): Promise<Response>;
+  callBackend(path: string, call?: Call): Promise<Reply>;
   /** `path` starts with `/2/` and includes the query. */
-  callNetwork(path: string, call?: Call): Promise<Response>;
+  callNetwork(path: string, call?: Call): Promise<Reply>;
   /** The OAuth scopes that the user granted. */
   scopes(): readonly string[];
   /** As last learnt from the backend. A null budget is unlimited. */

@@ -1,3 +1,6 @@
+/** The part of a `Response` that callers use. Nothing in it waits on the network. */
+export type Reply = Pick<Response, 'ok' | 'status' | 'headers' | 'text' | 'json' | 'arrayBuffer'>;
+
 const BINARY = /^(image\/|application\/octet-stream)/;
 
 async function readBody(reply: Response) {
@@ -14,15 +17,19 @@ async function readBody(reply: Response) {
 }
 
 /**
- * Reads a reply to its end, and returns a copy whose body cannot fail. It does not use `clone`:
+ * Reads a reply to its end, and hands over its body without copying it. It does not use `clone`:
  * on iOS, a stream that is opened after its connection dropped never ends, even on an abort.
  */
-export async function wholeReply(reply: Response, signal: AbortSignal): Promise<Response> {
+export async function wholeReply(reply: Response, signal: AbortSignal): Promise<Reply> {
   const body = await new Promise<string | ArrayBuffer>((resolve, reject) => {
     const stop = () => reject(new Error('The call was aborted'));
     if (signal.aborted) return stop();
     signal.addEventListener('abort', stop);
     readBody(reply).then(resolve, reject);
   });
-  return new Response(body || null, { status: reply.status, headers: reply.headers });
+  const { ok, status, headers } = reply;
+  const text = () => (typeof body === 'string' ? Promise.resolve(body) : new Response(body).text());
+  const arrayBuffer = () =>
+    typeof body === 'string' ? new Response(body).arrayBuffer() : Promise.resolve(body);
+  return { ok, status, headers, text, arrayBuffer, json: () => text().then<unknown>(JSON.parse) };
 }

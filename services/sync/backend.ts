@@ -3,6 +3,7 @@ import { FailureError, type Failure } from '@/lib/failure';
 import { IMAGE_TYPE, pageSchema, pushReplySchema, type Push, type Refusal } from '@/protocol/sync';
 import type { AccountContext } from '../context';
 import type { Call } from '../session/types';
+import type { Reply } from '../session/wholeReply';
 
 const RECORDS_TIMEOUT_MS = 60_000;
 /** Enough for the largest image at about 300 kbit/s. */
@@ -31,7 +32,7 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
   const call = (path: string, options: Call) =>
     context.session.callBackend(path, { signal, ...options });
 
-  function expectSuccess({ ok, status, headers }: Response) {
+  function expectSuccess({ ok, status, headers }: Reply) {
     if (ok) return;
     if (status !== 429) throw new FailureError({ kind: 'syncServerError', status });
     const pause = Number(headers.get('retry-after')) * 1000 || DEFAULT_PAUSE_MS;
@@ -39,7 +40,7 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
     throw new FailureError({ kind: 'syncPaused', until });
   }
 
-  async function read<T>(response: Response, schema: z.ZodMiniType<T>): Promise<T> {
+  async function read<T>(response: Reply, schema: z.ZodMiniType<T>): Promise<T> {
     expectSuccess(response);
     return schema.safeParse(await response.json().catch(badReply)).data ?? badReply();
   }
