@@ -13,7 +13,8 @@ export const listOf = <Schema extends z.ZodMiniType>(schema: Schema) =>
 
 /** The well-formed items of a list. A lone object counts as a list of one. */
 export function readEach<Schema extends z.ZodMiniType>(schema: Schema, value: unknown) {
-  return [value ?? []].flat().flatMap((item): z.output<Schema>[] => {
+  if (value == null) return [];
+  return [value].flat().flatMap((item): z.output<Schema>[] => {
     const result = schema.safeParse(item);
     return result.success ? [result.data] : [];
   });

@@ -65,7 +65,8 @@ export async function commit(
       if (part) copiesOf.set(part, [...(copiesOf.get(part) ?? []), image]);
       else absent.push(image);
     }
-    for (const group of chunk([...copiesOf], WRITTEN_AT_ONCE)) {
+    const inOrder = [...copiesOf].sort(([a], [b]) => a.offset - b.offset);
+    for (const group of chunk(inOrder, WRITTEN_AT_ONCE)) {
       const writes = group.map(store);
       // If one fails, the others must have ended before they are removed.
       await Promise.allSettled(writes);

@@ -2,6 +2,7 @@
 import * as zipJs from '@zip.js/zip.js/index-native.cjs';
 import { FailureError, type Failure } from '@/lib/failure';
 import type { IncomingFile } from '@/platform/files/types';
+import { readInBlocks } from './blocks';
 
 /** The list of a ZIP's files is read in one piece. This is room for half a million. */
 const LARGEST_READ = 64 * 1024 * 1024;
@@ -10,6 +11,8 @@ const LARGEST_READ = 64 * 1024 * 1024;
 export interface Part {
   name: string;
   size: number;
+  /** Where it lies in the ZIP. Parts are read soonest in this order. */
+  offset: number;
   bytes(): Promise<Uint8Array>;
   /** Hands over the content piece by piece, waiting for each to be taken. */
   stream(take: (bytes: Uint8Array) => Promise<void>): Promise<void>;
@@ -19,14 +22,17 @@ export interface Part {
 export type Zip = () => AsyncIterable<Part>;
 
 class Source extends zipJs.Reader<IncomingFile> {
-  constructor(private readonly file: IncomingFile) {
+  private readonly read: IncomingFile['read'];
+
+  constructor(file: IncomingFile) {
     super(file);
+    this.read = readInBlocks(file);
     this.size = file.size;
   }
 
   override readUint8Array(offset: number, length: number) {
     if (length > LARGEST_READ) throw new FailureError({ kind: 'zipTooLarge' });
-    return this.file.read(offset, length);
+    return this.read(offset, length);
   }
 }
 
@@ -49,6 +55,7 @@ function partOf(entry: zipJs.FileEntry): Part {
   return {
     name,
     size: entry.uncompressedSize,
+    offset: entry.offset,
     bytes: () => entry.getData(new zipJs.Uint8ArrayWriter()).catch(damaged),
     async stream(take) {
       let taken = Promise.resolve();
