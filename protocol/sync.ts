@@ -19,12 +19,7 @@ const whole = z.int().check(z.nonnegative());
 export const tokenSchema = z.string().check(z.regex(/^[a-z0-9_-]{1,64}$/));
 
 // PostgreSQL cannot store a NUL in text.
-const text = (most: number) =>
-  z.string().check(
-    z.minLength(1),
-    z.maxLength(most),
-    z.refine((value) => !value.includes('\0')),
-  );
+const text = (most: number) => z.string().check(z.regex(new RegExp(`^[^\\0]{1,${most}}$`, 'u')));
 
 /** All that the server knows of a record. It never reads `body` or interprets `id`. */
 export const envelopeSchema = z.object({

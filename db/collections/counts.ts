@@ -8,10 +8,12 @@ const countAmong = (tx: Transaction, postIds: readonly string[]) =>
   tx
     .select({ id: collectionItems.collectionId, posts: count() })
     .from(collectionItems)
-    .innerJoin(entries, eq(entries.postId, collectionItems.postId))
+    // Most posts are in no collection, so their entries need not be read.
+    .crossJoin(entries)
     .where(
       and(
         isAmong(collectionItems.postId, postIds),
+        eq(entries.postId, collectionItems.postId),
         // Written so that SQLite cannot prefer an index that starts with `deleted`.
         sql`not ${collectionItems.deleted} and not ${entries.deleted}`,
       ),

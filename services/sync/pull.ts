@@ -5,10 +5,17 @@ import { fullPullProgress, syncCursor } from '@/db/sync/state';
 import { KINDS, WRITES, type Kind, type LocalRecord, type Rows } from '@/db/sync/tables';
 import { heldEntries } from '@/db/sync/unsent';
 import { acknowledge, readVersions } from '@/db/sync/versions';
+import { quietly } from '@/lib/quietly';
 import type { Writer } from '@/lib/records';
 import { isNewer, type Page } from '@/protocol/sync';
 import { fromEnvelope } from './envelopes';
 import type { Cycle } from './types';
+
+interface ReadPage extends Omit<Page, 'records'> {
+  records: LocalRecord[];
+  /** This device has never had one before. */
+  first: boolean;
+}
 
 /** A clean record takes the server's version. An unsent one is kept only if it is newer. */
 async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly LocalRecord[]) {
@@ -28,27 +35,27 @@ async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly
 }
 
 /** Undo puts back the row from before the swipe, which would erase what a page did meanwhile. */
-async function disturbsUndo(tx: Transaction, page: Page, now: number) {
+async function disturbsUndo(tx: Transaction, page: ReadPage, now: number) {
   const held = new Set((await heldEntries(tx, now)).map((entry) => entry.id));
   if (held.size === 0) return false;
   const endsFullPull = !page.more && (await fullPullProgress.read(tx)) !== null;
-  return page.reset !== null || endsFullPull || page.records.some(({ id }) => held.has(id));
+  return page.reset !== null || endsFullPull || page.records.some(({ row }) => held.has(row.id));
 }
 
-async function applyPage(tx: Transaction, writer: Writer, page: Page, first: boolean) {
-  const { receipt, reset, more, progress } = page;
+async function applyPage(tx: Transaction, writer: Writer, page: ReadPage) {
+  if (await disturbsUndo(tx, page, writer.now())) return false;
+  const { records, first, receipt, reset, more, progress } = page;
   const full = first || reset !== null || (await fullPullProgress.read(tx)) !== null;
   if (receipt) await acknowledge(tx, receipt);
   if (reset?.lostAfter != null) await markLost(tx, reset.lostAfter);
   if (reset) await beginFullPull(tx);
 
-  const records = page.records.map(fromEnvelope);
   for (const kind of KINDS) await merge(tx, kind, records);
   await uploadAgain(tx, page.missingImages);
   if (full)
     await confirm(
       tx,
-      page.records.map(({ id }) => id),
+      records.map(({ row }) => row.id),
     );
 
   if (full && !more) await endFullPull(tx, writer);
@@ -56,28 +63,34 @@ async function applyPage(tx: Transaction, writer: Writer, page: Page, first: boo
   if (full) await fullPullProgress.write(tx, more ? progress : null);
   await syncCursor.write(tx, page.cursor);
   tx.announce('sync');
+  return true;
 }
 
-/** Pulls to the end and repairs. False when it stopped short to wait for an Undo to pass. */
+/**
+ * Pulls to the end and repairs. False when it stopped short to wait for an Undo to pass.
+ * While SQLite's thread writes one page, the next is checked here and the one after it travels.
+ * A failure of either surfaces when it is awaited.
+ */
 export async function pull({ context, backend }: Cycle): Promise<boolean> {
   let since = await context.db.read(syncCursor.read);
   let coming: Promise<Page> | null = backend.pull(since);
-  while (coming) {
-    const page: Page = await coming;
-    // Any write, receipt or purge changes the cursor, so the same one means nothing happened.
-    if (page.cursor === since && !page.reset) break;
+  let written = Promise.resolve(true);
+  try {
+    while (coming) {
+      const page: Page = await coming;
+      // Any write, receipt or purge changes the cursor, so the same one means nothing happened.
+      if (page.cursor === since && !page.reset) break;
 
-    // The next page travels while this one is written. Its failure surfaces when it is awaited.
-    coming = page.more ? backend.pull(page.cursor) : null;
-    coming?.catch(() => {});
-    const first = since === null;
-    const applied = await context.db.write(async (tx) => {
-      if (await disturbsUndo(tx, page, context.now())) return false;
-      await applyPage(tx, context, page, first);
-      return true;
-    });
-    if (!applied) return false;
-    since = page.cursor;
+      coming = page.more ? backend.pull(page.cursor) : null;
+      if (coming) quietly(coming);
+      const read = { ...page, records: page.records.map(fromEnvelope), first: since === null };
+      if (!(await written)) break;
+      written = context.db.write((tx) => applyPage(tx, context, read));
+      quietly(written);
+      since = page.cursor;
+    }
+  } finally {
+    await written;
   }
-  return true;
+  return written;
 }
