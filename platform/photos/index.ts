@@ -26,7 +26,11 @@ async function choose({ source, most }: PhotoRequest) {
     });
   const { granted } = await requestCameraPermissionsAsync();
   if (!granted) throw new FailureError({ kind: 'cameraDenied' });
-  return launchCameraAsync();
+  return launchCameraAsync().catch((error: { code?: string }) => {
+    // Before Android 10, the camera goes on to ask for storage as well.
+    if (error.code !== 'ERR_USER_REJECTED_PERMISSIONS') throw error;
+    throw new FailureError({ kind: 'cameraDenied' });
+  });
 }
 
 async function encode(uri: string): Promise<Photo> {

@@ -1,4 +1,4 @@
-import { choosePhotos } from '@/test/support/native/fakes/imagePicker';
+import { choosePhotos, storagePermission } from '@/test/support/native/fakes/imagePicker';
 import { photosMadeWith } from '@/test/support/photos';
 import { pickPhotos } from '.';
 
@@ -39,4 +39,10 @@ test('cancelling picks nothing, and too many are refused', async () => {
   const photo = await photos.small();
   expect(await pick('diary')).toEqual([]);
   await expect(pick('diary', photo, photo, photo)).rejects.toThrow('tooManyPhotos');
+});
+
+test('refusing the storage that an older Android’s camera needs counts as refusing the camera', async () => {
+  storagePermission.answer = 'denied';
+  const taking = pickPhotos({ source: 'camera', use: 'diary', most: 1 }, jest.fn());
+  await expect(taking).rejects.toThrow('cameraDenied');
 });

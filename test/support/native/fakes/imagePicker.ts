@@ -2,6 +2,8 @@ import { cacheFile } from './fileSystem';
 import { createPermission } from './permission';
 
 export const cameraPermission = createPermission();
+/** Before Android 10, opening the camera asks for this too. */
+export const storagePermission = createPermission();
 
 let chosen;
 beforeEach(() => void (chosen = []));
@@ -29,6 +31,10 @@ export async function launchImageLibraryAsync() {
 
 export async function launchCameraAsync() {
   if (cameraPermission.status !== 'granted') throw new Error('Missing camera permission');
+  if (!(await storagePermission.request()).granted)
+    throw Object.assign(new Error('User rejected permissions'), {
+      code: 'ERR_USER_REJECTED_PERMISSIONS',
+    });
   return launchImageLibraryAsync();
 }
 
