@@ -6,20 +6,14 @@ import { postJson } from '@/services/session/auth';
 import { startBackend } from '@/test/support/backend';
 import { serversForEachTest } from '@/test/support/device';
 import { createStorage } from '@/test/support/stores';
+import { envelope, pushRaw, upload } from '@/test/support/syncCalls';
 
 const servers = serversForEachTest({ env: { ALLOWED_USERS: '@wren, @sam' } });
 
 const signIn = async (handle) => (await servers.device().signIn(handle)).context();
 const erase = ({ session }) => session.callBackend('/api/account', { method: 'DELETE' });
-const upload = ({ session }, key) =>
-  session.callBackend(`/media/${key}`, { method: 'PUT', body: Uint8Array.of(1, 2, 3) });
 const imagesIn = (dataDir) => globSync('images/**', { cwd: dataDir });
-
-function push({ session }, id) {
-  const record = { id, updatedAt: 1, device: 'a', deleted: false, mediaKeys: [id], body: '{}' };
-  const batch = { device: 'a', batch: id, since: '', records: [record] };
-  return session.callBackend('/sync/push', postJson(batch));
-}
+const push = ({ session }, id) => pushRaw(session, [envelope(id, { mediaKeys: [id] })]);
 
 /** The names of the tables in which some row mentions a user id, or of them all. */
 async function tablesWith(id = '') {
@@ -38,7 +32,7 @@ test('erasing removes every row and image of the account, and nothing of another
   for (const account of [wren, sam]) {
     const form = { kind: 'readeck', address: service.url, token: READ_LATER_TOKEN };
     await account.session.callBackend('/api/read-later', postJson(form));
-    await upload(account, 'photo');
+    await upload(account.session, 'photo', 'bytes');
     await push(account, 'photo');
   }
   await service.close();
@@ -74,7 +68,7 @@ test('pushes and uploads that race with it leave nothing behind', async () => {
   const [phone, tablet] = [await signIn('wren'), await signIn('wren')];
   const writes = Array.from({ length: 5 }, (_, n) => [
     push(tablet, `k${n}`),
-    upload(tablet, `k${n}`),
+    upload(tablet.session, `k${n}`, 'bytes'),
   ]);
   const [reply] = await Promise.all([erase(phone), Promise.allSettled(writes.flat())]);
   expect(reply.status).toBe(204);

@@ -2,8 +2,9 @@ import { once } from 'node:events';
 import { readdirSync, utimesSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
+import { DAY } from '@/lib/time';
 import { SYNC_LIMITS } from '@/protocol/sync';
-import { DAY, syncWorldForEachTest } from '@/test/support/sync';
+import { syncWorldForEachTest } from '@/test/support/sync';
 import { download, envelope, pushRaw, upload } from '@/test/support/syncCalls';
 import { ACCOUNT_LIMITS } from './account';
 

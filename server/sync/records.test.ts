@@ -1,5 +1,6 @@
+import { DAY } from '@/lib/time';
 import { SYNC_LIMITS } from '@/protocol/sync';
-import { DAY, syncWorldForEachTest } from '@/test/support/sync';
+import { syncWorldForEachTest } from '@/test/support/sync';
 import { download, envelope, pullAll, pullRaw, pushRaw, upload } from '@/test/support/syncCalls';
 import { ACCOUNT_LIMITS } from './account';
 

@@ -1,8 +1,7 @@
-import { card, expect, goOffline, signIn, test } from '../support/browser';
+import { button, card, expect, goOffline, signIn, test } from '../support/browser';
 
 const DAY = 86_400_000;
 const opened = (page) => page.getByTestId('opened-post').filter({ visible: true });
-const button = (within, name) => within.getByRole('button', { name, exact: true });
 const open = (page, text) => card(page, text).getByText(text).click();
 
 test('a discussion shows ancestors, nested replies and reactions, also offline', async ({

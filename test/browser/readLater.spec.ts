@@ -1,9 +1,8 @@
 import { READ_LATER_TOKEN } from '@/dev/readLater';
-import { test as base, expect, goOffline, goOnline, signIn } from '../support/browser';
+import { button, expect, goOffline, goOnline, signIn, test as base } from '../support/browser';
 import { connectReadeck, LINK, withReadLater } from '../support/browser/readLater';
 
 const test = withReadLater(base);
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 test('Save link leads to connecting an account, then saves, with Retry after a failure', async ({
   page,

@@ -1,6 +1,5 @@
-import { card, expect, goOffline, goOnline, signIn, swipe, test } from '../support/browser';
+import { button, card, expect, goOffline, goOnline, signIn, swipe, test } from '../support/browser';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const sessionsOn = (backend) => backend.store.selectFrom('sessions').selectAll().execute();
 const EMPTY_DIARY = 'Swipe right on any post to keep it here.';
 

@@ -1,16 +1,15 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { BackHandler, DeviceEventEmitter, Modal, Platform } from 'react-native';
-import { renderApp } from '../support/native';
+import { press, renderApp } from '../support/native';
 
 const onAndroid = Platform.OS === 'android' ? test : test.skip;
 const pressBack = () => act(() => DeviceEventEmitter.emit('hardwareBackPress', {}));
-const press = async (role, name) => fireEvent.press(await screen.findByRole(role, { name }));
 
 onAndroid('Back closes a sheet, a screen and a tab in turn, and only then the app', async () => {
   const exit = jest.spyOn(BackHandler, 'exitApp').mockImplementation(() => {});
   await (await renderApp()).signIn();
-  await press('tab', 'Collections');
-  await press('button', 'New collection');
+  await press('Collections', 'tab');
+  await press('New collection');
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Glazes');
 
   pressBack();
@@ -21,7 +20,7 @@ onAndroid('Back closes a sheet, a screen and a tab in turn, and only then the ap
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Glazes');
 
   pressBack();
-  await press('button', 'Discard');
+  await press('Discard');
   await screen.findByRole('tab', { name: 'Collections', selected: true });
 
   pressBack();

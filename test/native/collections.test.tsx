@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../support/native';
+import { press, renderApp } from '../support/native';
 import { killApp } from '../support/native/appProcess';
 import {
   BackgroundTaskResult,
@@ -29,8 +29,6 @@ jest.mock('@/platform/sqlite', () => {
 });
 
 const { Success, Failed } = BackgroundTaskResult;
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 function gathered() {

@@ -1,6 +1,6 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { File, Paths } from 'expo-file-system';
-import { goOffline, renderApp, swipe } from '../support/native';
+import { goOffline, press, renderApp, swipe } from '../support/native';
 import { moveDocuments, setDiskFull } from '../support/native/fakes/fileSystem';
 import { cameraPermission, choosePhotos } from '../support/native/fakes/imagePicker';
 import { photosMadeWith } from '../support/photos';
@@ -14,8 +14,6 @@ jest.mock('expo-linking', () => ({
 
 const photos = photosMadeWith(host.require('sharp'));
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 
 async function shownPhoto() {

@@ -1,9 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/native';
+import { screen } from '@testing-library/react-native';
+import { press, renderApp } from '../support/native';
 import { makePost } from '../support/posts';
-
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 
 test('Erase account asks first, empties the server, and leaves the diary open on the phone', async () => {
   const app = await renderApp();

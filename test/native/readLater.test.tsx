@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { renderApp } from '../support/native';
+import { press, renderApp } from '../support/native';
 import { keychain } from '../support/native/fakes/secureStore';
 import { browser } from '../support/native/fakes/webBrowser';
 
@@ -7,8 +7,6 @@ const { READ_LATER_TOKEN, startReadLater } = host
   .require('tsx/cjs/api')
   .require('../../dev/readLater', __filename);
 const LINK = 'https://example.com/essay';
-
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 let service;
 beforeEach(async () => void (service = await startReadLater()));

@@ -1,11 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { renderApp } from '../support/native';
+import { screen, waitFor } from '@testing-library/react-native';
+import { press, renderApp } from '../support/native';
 import { changeAppState } from '../support/native/fakes/appState';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, keychain } from '../support/native/fakes/secureStore';
 import { browser } from '../support/native/fakes/webBrowser';
 
-const press = async (name) =>
-  fireEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 const status = () => require('@/runtime').accounts.state.get().status;
 
 async function signedInApp() {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { renderApp, swipe } from '../support/native';
+import { press, renderApp, swipe } from '../support/native';
 import { resizeWindow, TABLET, VIEW_HEIGHT } from '../support/native/fakes/layout';
 import { publish } from '../support/numbered';
 
@@ -17,8 +17,6 @@ jest.mock('@/components/post/PostCard', () => {
   };
 });
 
-const press = async (name, role = 'button') =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const card = (number) =>
   screen
     .queryAllByTestId('listed-post')

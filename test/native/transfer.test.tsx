@@ -1,6 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Paths } from 'expo-file-system';
-import { renderApp } from '../support/native';
+import { press, renderApp } from '../support/native';
 import { chooseFile } from '../support/native/fakes/documentPicker';
 import { sharedFiles } from '../support/native/fakes/sharing';
 import { archivedLike, archivedTweet, pack, unpack, xArchive } from '../support/zips';
@@ -11,7 +11,6 @@ delete globalThis.CompressionStream;
 delete globalThis.DecompressionStream;
 
 const PHOTO = Uint8Array.from({ length: 200_000 }, (_, index) => (index * index) % 251);
-const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('an X archive comes in through the picker, and an export goes out through the share sheet and back', async () => {
   const app = await renderApp();

@@ -1,21 +1,9 @@
+import { WITHOUT_NETWORK, admitDevice } from '@/dev/withoutNetwork';
 import { createObservable } from '@/lib/observable';
 import { buildApp } from '@/server/app';
-import { admit } from '@/server/auth/signIn';
 import { readSettings } from '@/server/settings';
 import { createSession } from '@/services/session/session';
 import { createStorage } from './stores';
-
-/** For backends that have no network: `fetch` refuses this port without connecting. */
-const NOWHERE = 'http://127.0.0.1:9';
-
-export const WITHOUT_NETWORK = {
-  PORT: '0',
-  ALLOWED_USERS: '*',
-  X_CLIENT_ID: 'test',
-  X_API_URL: NOWHERE,
-  X_WEB_URL: NOWHERE,
-  X_MEDIA_URL: NOWHERE,
-};
 
 /** A real `Session`. `fetch` may be wrapped, to drop requests or replies. */
 export function sessionFor(url, credentials, options = {}) {
@@ -54,21 +42,13 @@ export async function startBackend({ storage, env, settings, now, logStream } = 
   );
   const url = await app.listen({ host: '127.0.0.1', port: backend.settings.port });
 
-  /** Credentials for a new device of this user id, made without the network. */
-  const admitDevice = (id = '1') =>
-    admit(
-      backend,
-      { id, handle: `user${id}`, name: `User ${id}`, avatarUrl: null },
-      { access_token: 'unused', refresh_token: 'unused', expires_in: 7200 },
-      'phone',
-    );
-
   return {
     ...backend,
     app,
     url,
-    admitDevice,
-    openSession: async (id, options) => sessionFor(url, await admitDevice(id), options),
+    admitDevice: (id) => admitDevice(backend, id),
+    openSession: async (id = '1', options) =>
+      sessionFor(url, await admitDevice(backend, id), options),
     async close() {
       app.server.closeAllConnections();
       await app.close();

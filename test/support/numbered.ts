@@ -1,4 +1,6 @@
-export const START = Date.now() - 3 * 3_600_000;
+import { HOUR, SECOND } from '@/lib/time';
+
+export const START = Date.now() - 3 * HOUR;
 
 /** Adds "Post 1.", "Post 2." and so on to the stand-in network: a second apart, of differing heights. */
 export const publish = (network, from, to) =>
@@ -6,6 +8,6 @@ export const publish = (network, from, to) =>
     network.addPost({
       author: 'ada',
       text: `Post ${number}.${' More words here.'.repeat(number % 5)}`,
-      at: START + number * 1000,
+      at: START + number * SECOND,
     }),
   );

@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { WITHOUT_NETWORK } from './backend';
+import { WITHOUT_NETWORK } from '@/dev/withoutNetwork';
 
 export const buildServer = () => void execFileSync('npm', ['run', '--silent', 'build', 'server']);
 

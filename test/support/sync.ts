@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { KINDS, TABLES } from '@/db/sync/tables';
 import { startSyncStandIn } from '@/dev/sync';
 import { chunk } from '@/lib/chunk';
+import { HOUR } from '@/lib/time';
 import { purge } from '@/server/sync/purge';
 import { saveNote } from '@/services/diary/annotations';
 import { archivePost } from '@/services/diary/archive';
@@ -13,9 +14,6 @@ import { openTestAccount } from './account';
 import { sessionFor } from './backend';
 import { makePost } from './posts';
 import { createStorage } from './stores';
-
-export const HOUR = 3_600_000;
-export const DAY = 24 * HOUR;
 
 const BACKED_UP = [
   'accounts',

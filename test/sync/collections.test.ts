@@ -1,6 +1,7 @@
 import { updateRun } from '@/db/collections/runs';
 import { collectionRuns } from '@/db/schema/collections';
 import { countUnsent } from '@/db/sync/unsent';
+import { DAY } from '@/lib/time';
 import { gather } from '@/services/collections/gather';
 import { matchTimeline } from '@/services/collections/matchTimeline';
 import { addByHand, removePost } from '@/services/collections/membership';
@@ -8,7 +9,7 @@ import { deleteCollection } from '@/services/collections/remove';
 import { deleteEntry } from '@/services/diary/archive';
 import { collect, textsIn } from '../support/collections';
 import { makePost } from '../support/posts';
-import { DAY, diaryOf, keep, rowsOf, sync, syncWorldForEachTest } from '../support/sync';
+import { diaryOf, keep, rowsOf, sync, syncWorldForEachTest } from '../support/sync';
 
 const test = syncWorldForEachTest();
 

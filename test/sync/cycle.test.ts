@@ -2,12 +2,13 @@ import { putEntries } from '@/db/diary/write';
 import { readOtherDevicePlace } from '@/db/sync/places';
 import { readSyncStatus } from '@/db/sync/status';
 import { readingPlace } from '@/db/timeline/place';
+import { DAY, HOUR } from '@/lib/time';
 import { ACCOUNT_LIMITS } from '@/server/sync/account';
 import { deleteEntry } from '@/services/diary/archive';
 import { newEntry } from '@/services/diary/newEntry';
 import { syncNow } from '@/services/sync/sync';
 import { makePost } from '../support/posts';
-import { DAY, diaryOf, HOUR, keep, rowsOf, sync, syncWorldForEachTest } from '../support/sync';
+import { diaryOf, keep, rowsOf, sync, syncWorldForEachTest } from '../support/sync';
 
 const test = syncWorldForEachTest();
 

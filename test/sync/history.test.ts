@@ -1,10 +1,10 @@
 import { putEntries } from '@/db/diary/write';
+import { DAY } from '@/lib/time';
 import { savePhoto } from '@/services/diary/annotations';
 import { deleteEntry } from '@/services/diary/archive';
 import { newEntry } from '@/services/diary/newEntry';
 import { makePost } from '../support/posts';
 import {
-  DAY,
   diaryOf,
   envelopesOf,
   keep,

@@ -1,7 +1,8 @@
 import { readSyncStatus } from '@/db/sync/status';
+import { DAY } from '@/lib/time';
 import { SYNC_LIMITS } from '@/protocol/sync';
 import { savePhoto } from '@/services/diary/annotations';
-import { DAY, diaryOf, keep, sync, syncWorldForEachTest } from '../support/sync';
+import { diaryOf, keep, sync, syncWorldForEachTest } from '../support/sync';
 
 const test = syncWorldForEachTest();
 

@@ -1,14 +1,13 @@
 import { countUnsent } from '@/db/sync/unsent';
+import { DAY, HOUR } from '@/lib/time';
 import { deleteAnnotation } from '@/services/diary/annotations';
 import { archivePost, deleteEntry, undoArchive } from '@/services/diary/archive';
 import { saveCollection } from '@/services/collections/save';
 import { makePost } from '../support/posts';
 import { pushRaw } from '../support/syncCalls';
 import {
-  DAY,
   diaryOf,
   envelopesOf,
-  HOUR,
   keep,
   liveRowsOf,
   rowsOf,

@@ -2,9 +2,10 @@ import { isDeepStrictEqual } from 'node:util';
 import { countUnsent } from '@/db/sync/unsent';
 import { createRandom } from '@/dev/network/random';
 import { failureOf } from '@/lib/failure';
+import { DAY, HOUR } from '@/lib/time';
 import { removeUnusedImages } from '@/services/diary/pictures';
 import { syncNow } from '@/services/sync/sync';
-import { DAY, envelopesOf, HOUR, liveRowsOf, startSyncWorld, sync } from '../support/sync';
+import { envelopesOf, liveRowsOf, startSyncWorld, sync } from '../support/sync';
 import { contentOf, createUser } from './user';
 
 const DAYS = 90;

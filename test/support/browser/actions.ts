@@ -1,6 +1,8 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { LOGINS } from '@/dev/network';
 
+export const button = (within, name) => within.getByRole('button', { name, exact: true });
+
 /** Goes from Welcome through the network's sign-in page to the Timeline. */
 export async function signIn(page: Page, login: keyof typeof LOGINS = 'full') {
   await page.goto('/');

@@ -1,6 +1,7 @@
 import { expect } from '@playwright/test';
+import { button } from './actions';
 
-export const button = (within, name) => within.getByRole('button', { name, exact: true });
+export { button };
 
 export const openDiary = (page) => page.getByRole('tab', { name: 'Diary' }).click();
 

@@ -76,6 +76,10 @@ export async function renderApp(options) {
   };
 }
 
+/** Of several with one name, it presses the last, which is the one in an open sheet. */
+export const press = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
+
 export const goOffline = () => act(() => radio.turn(false));
 export const goOnline = () => act(() => radio.turn(true));
 
