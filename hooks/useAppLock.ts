@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState, Keyboard, type AppStateStatus } from 'react-native';
 import { createObservable } from '@/lib/observable';
+import { SECOND } from '@/lib/time';
 import { i18n } from '@/locales/i18n';
 import { askOwner, hideInAppSwitcher } from '@/platform/deviceLock';
 import { showFailure } from '@/store/overlays';
@@ -8,7 +9,7 @@ import { useObservable } from './useObservable';
 import { usePreferences } from './usePreferences';
 
 /** Android leaves the app to pick a photo or to sign in, and such a trip should not need a key. */
-const GRACE_MS = 30_000;
+const GRACE_MS = 30 * SECOND;
 
 const ask = () =>
   askOwner(i18n.t('diary.lock.prompt'), i18n.t('common.cancel')).catch(() => 'refused' as const);

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import type { Failure } from '@/lib/failure';
+import { SECOND } from '@/lib/time';
 import { messagesApi, useRefreshMessagesMutation } from '@/store/messages';
 import { showFailure } from '@/store/overlays';
 import { useAccount, useOnline } from './useAccount';
@@ -7,7 +8,7 @@ import { useOnScreen } from './usePanes';
 import { useRun } from './useRun';
 
 /** How often to offer a poll. The inbox's allowance decides which of them call the network. */
-const OFFER_EVERY_MS = 15_000;
+const OFFER_EVERY_MS = 15 * SECOND;
 
 /** Keeps messages fresh while the screen is in view, and knows why they are not. */
 export function useInbox() {

@@ -1,6 +1,7 @@
 import { useSyncExternalStore } from 'react';
+import { SECOND } from '@/lib/time';
 
-const TICK_MS = 30_000;
+const TICK_MS = 30 * SECOND;
 const listeners = new Set<() => void>();
 let timer: ReturnType<typeof setInterval> | undefined;
 

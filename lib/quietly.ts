@@ -1,2 +1,4 @@
-/** For work that nobody waits on: its failure is harmless, or is shown elsewhere. */
-export const quietly = (work: Promise<unknown>): void => void work.catch(() => {});
+/** For work whose failure is harmless, or is shown elsewhere. It need not be awaited. */
+export async function quietly(work: Promise<unknown>): Promise<void> {
+  await work.catch(() => {});
+}

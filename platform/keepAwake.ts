@@ -5,7 +5,7 @@ const TAG = 'long-job';
 
 /** Keeps the screen on, since a phone that locks suspends the app. A device may refuse, to save power. */
 export async function keepingAwake<Result>(work: Promise<Result>): Promise<Result> {
-  const awake = activateKeepAwakeAsync(TAG).catch(() => {});
+  const awake = quietly(activateKeepAwakeAsync(TAG));
   try {
     return await work;
   } finally {

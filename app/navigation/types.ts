@@ -9,5 +9,5 @@ export interface Route<Params> {
 }
 
 export type Routes<List> = {
-  [Name in keyof List]?: Route<[List[Name]] extends [undefined] ? object : NonNullable<List[Name]>>;
+  [Name in keyof List]: Route<[List[Name]] extends [undefined] ? object : NonNullable<List[Name]>>;
 };

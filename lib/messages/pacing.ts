@@ -1,4 +1,4 @@
-import { MINUTE } from '../time';
+import { MINUTE, SECOND } from '../time';
 
 // The network allows 15 reads of the inbox in 15 minutes.
 const WINDOW_MS = 15 * MINUTE;
@@ -7,7 +7,7 @@ const ALLOWED = 15;
 /** The rest is kept for Refresh, and for checking on a send that got no answer. */
 const ALLOWED_UNASKED = 12;
 const ALLOWED_IN_A_BURST = 3;
-const STEADY_GAP_MS = 90_000;
+const STEADY_GAP_MS = 90 * SECOND;
 
 /** Of the times of past calls, those that still count. A clock that went back forgets the rest. */
 export const recentCalls = (calls: readonly number[], now: number) =>

@@ -1,7 +1,9 @@
+import { SECOND } from '@/lib/time';
+
 export const SHORTEST_INTERVAL_MINUTES = 15;
 
 /** iOS can end a background run after about 30 seconds, and gives no notice that can be relied on. */
-export const TIME_BUDGET_MS = 25_000;
+export const TIME_BUDGET_MS = 25 * SECOND;
 
 /** `signal` aborts when time is up. Resolves to whether the work succeeded. */
 export type BackgroundWork = (signal: AbortSignal) => Promise<boolean>;

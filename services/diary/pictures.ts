@@ -9,14 +9,14 @@ import {
 import { LARGEST_IMAGE } from '@/lib/diary/snapshot';
 import { isNetworkMedia } from '@/lib/post/mediaHosts';
 import { pictureUrl } from '@/lib/post/pictures';
-import { DAY } from '@/lib/time';
+import { DAY, SECOND } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { wholeReply } from '../session/wholeReply';
 
 const AT_ONCE = 6;
 const REMOVED_AT_ONCE = 25;
-const TIMEOUT_MS = 30_000;
-const RETRY_MS = { first: 15_000, longest: 7 * DAY };
+const TIMEOUT_MS = 30 * SECOND;
+const RETRY_MS = { first: 15 * SECOND, longest: 7 * DAY };
 
 async function download(context: AccountContext, { sourceUrl, size }: Image, signal: AbortSignal) {
   // A restored or imported record can name any address, and none but the network's is called.

@@ -1,12 +1,13 @@
 import { hastenCopies, nextCopyTime } from '@/db/diary/imageWork';
 import { hasBacklog, indexStep } from '@/db/diary/searchIndex';
+import { SECOND } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { createAlarm, onCommit, onWake } from '../triggers';
 import { copyPictures, removeUnusedImages } from './pictures';
 
 /** Indexing waits for writes to pause, so that it never slows a sync or an import. */
-const QUIET_MS = 1000;
-const RETRY_MS = 15_000;
+const QUIET_MS = SECOND;
+const RETRY_MS = 15 * SECOND;
 /** A picture that has failed this often is probably gone, and a reconnection does not hurry it. */
 const HOPEFUL_FAILURES = 5;
 

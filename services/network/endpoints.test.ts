@@ -6,7 +6,7 @@ import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { setAltText, uploadPicture } from './media';
 import { fetchMessageEvents, sendMessage } from './messages';
 import { fetchBookmarks, fetchPost } from './posts';
-import { createPost, deletePost } from './publish';
+import { createPost, withdrawPost } from './publish';
 import { setLiked, setReposted } from './reactions';
 import { fetchNearbyPlaces, searchRecent } from './search';
 import { fetchHome, fetchMentions, fetchUserPosts } from './timelines';
@@ -84,8 +84,8 @@ test('a post goes out with its picture, description and a nearby place', async (
   expect(await kindFrom(createPost(x.account, { text: 'Here', placeId: near.id }))).toBe(
     'placeRefused',
   );
-  await deletePost(x.account, id);
-  await deletePost(x.account, id);
+  await withdrawPost(x.account, id);
+  await withdrawPost(x.account, id);
   expect(x.network.postsBy()).toEqual([]);
 });
 

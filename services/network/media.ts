@@ -1,12 +1,11 @@
 import * as z from 'zod/mini';
-import { maybe, wireId } from '@/lib/post/wire';
+import { wireId } from '@/lib/post/wire';
 import { MINUTE } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { receiptOf } from './receipt';
 import { request, type CallOptions } from './request';
 
 const UPLOAD_TIMEOUT_MS = 2 * MINUTE;
-const USUAL_LIFE_SECONDS = 86_400;
 
 export interface Upload {
   bytes: Uint8Array;
@@ -33,12 +32,12 @@ function multipart({ bytes, type, use }: Upload, boundary: string): Uint8Array {
   return body;
 }
 
-/** The id can be attached to a post or a message until `expiresAt`. */
+/** The id can be attached to a post or a message for a day. */
 export async function uploadPicture(
   context: AccountContext,
   upload: Upload,
   options?: CallOptions,
-): Promise<{ id: string; expiresAt: number }> {
+): Promise<{ id: string }> {
   const boundary = `tuckbird-${context.newId()}`;
   const reply = await request(
     context,
@@ -52,11 +51,7 @@ export async function uploadPicture(
     },
     options,
   );
-  const { id, expires_after_secs: life = USUAL_LIFE_SECONDS } = receiptOf(
-    z.object({ id: wireId, expires_after_secs: maybe(z.number()) }),
-    reply,
-  );
-  return { id, expiresAt: context.now() + life * 1000 };
+  return receiptOf(z.object({ id: wireId }), reply);
 }
 
 export async function setAltText(

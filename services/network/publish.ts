@@ -44,7 +44,7 @@ export async function createPost(
 }
 
 /** A post that is already gone counts as deleted. */
-export async function deletePost(context: AccountContext, id: string): Promise<void> {
+export async function withdrawPost(context: AccountContext, id: string): Promise<void> {
   try {
     const reply = await request(context, {
       endpoint: 'deletePost',

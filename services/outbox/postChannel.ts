@@ -3,6 +3,7 @@ import { cachePosts } from '@/db/posts';
 import type { Draft } from '@/lib/compose/types';
 import { onFailure } from '@/lib/failure';
 import type { Post } from '@/lib/post/types';
+import { SECOND } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { fetchPost } from '../network/posts';
 import { createPost } from '../network/publish';
@@ -10,7 +11,7 @@ import { fetchUserPosts } from '../network/timelines';
 import type { Channel } from './channel';
 
 const SEARCH_PAGES = [10, 100];
-const READ_BACK_MS = 4000;
+const READ_BACK_MS = 4 * SECOND;
 
 export function postChannel(context: AccountContext, draft: Draft): Channel {
   const { replyToId, location } = draft;

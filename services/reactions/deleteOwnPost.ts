@@ -3,7 +3,7 @@ import { changeReactions } from '@/db/reactions';
 import { FailureError } from '@/lib/failure';
 import type { Post } from '@/lib/post/types';
 import type { AccountContext } from '../context';
-import { deletePost } from '../network/publish';
+import { withdrawPost } from '../network/publish';
 
 /** Hides the post at once, and brings it back if the network refuses. A diary snapshot stays. */
 export async function deleteOwnPost(context: AccountContext, post: Pick<Post, 'id' | 'firstId'>) {
@@ -13,7 +13,7 @@ export async function deleteOwnPost(context: AccountContext, post: Pick<Post, 'i
 
   await mark(context.now());
   try {
-    await deletePost(context, post.id);
+    await withdrawPost(context, post.id);
   } catch (error) {
     await mark(null);
     throw error;

@@ -2,6 +2,7 @@ import { newestSeen, readingPlace } from '@/db/timeline/place';
 import { markRead } from '@/db/timeline/write';
 import { createObservable } from '@/lib/observable';
 import { compareIds } from '@/lib/post/ids';
+import { quietly } from '@/lib/quietly';
 import type { Feed, Place } from '@/lib/timeline/rows';
 import { perAccount, type AccountContext } from '../context';
 
@@ -25,12 +26,14 @@ function createReading({ db, now }: AccountContext, feed: Feed) {
     const changes: Batch = (pending = { read: [] });
     setTimeout(() => {
       pending = null;
-      db.write(async (tx) => {
-        if (changes.place) await readingPlace(feed).write(tx, changes.place);
-        if (changes.seen) await newestSeen(feed).write(tx, changes.seen);
-        if (changes.read.length > 0) await markRead(tx, feed, changes.read);
-        // If this fails the posts stay unread, which hides nothing from the reader.
-      }).catch(() => {});
+      // If this fails the posts stay unread, which hides nothing from the reader.
+      quietly(
+        db.write(async (tx) => {
+          if (changes.place) await readingPlace(feed).write(tx, changes.place);
+          if (changes.seen) await newestSeen(feed).write(tx, changes.seen);
+          if (changes.read.length > 0) await markRead(tx, feed, changes.read);
+        }),
+      );
     }, BATCH_MS);
     return changes;
   }

@@ -7,6 +7,7 @@ import { addToFeed, closeGap, openGap, pruneFeed } from '@/db/timeline/write';
 import { listedId } from '@/lib/post/facts';
 import { timeOfId } from '@/lib/post/ids';
 import type { Post } from '@/lib/post/types';
+import { SECOND } from '@/lib/time';
 import type { Feed } from '@/lib/timeline/rows';
 import { perAccount, type AccountContext } from '../context';
 import { fetchHome, fetchMentions } from '../network/timelines';
@@ -18,7 +19,7 @@ interface FeedRequest {
 }
 
 /** How long after a newer post an older one can still become visible. */
-const LATEST_ARRIVAL_MS = 10_000;
+const LATEST_ARRIVAL_MS = 10 * SECOND;
 
 // One fetch a feed at a time, so that two callers never pay for the same posts.
 const turns = perAccount(() => ({ home: new Mutex(), mentions: new Mutex() }));

@@ -1,9 +1,8 @@
 import { countUnsent } from '@/db/sync/unsent';
+import { DAY, HOUR } from '@/lib/time';
 import { makePost } from '@/test/support/posts';
 import {
-  DAY,
   diaryOf,
-  HOUR,
   keep,
   liveRowsOf,
   rowsOf,

@@ -1,6 +1,8 @@
 import type { Transaction } from '@/db/database';
 import { chunk } from '@/lib/chunk';
 import { FailureError } from '@/lib/failure';
+import { quietly } from '@/lib/quietly';
+import { SECOND } from '@/lib/time';
 import { sumOf } from '@/lib/transfer/types';
 import type { IncomingFile } from '@/platform/files/types';
 import type { AccountContext } from '../../context';
@@ -23,7 +25,7 @@ import { readZip } from '../zip/read';
 import { mergeCollections, mergeEntries, mergeMemberships, mergeNotes } from './merge';
 
 const BATCH = 200;
-const LONGEST_SYNC_MS = 20_000;
+const LONGEST_SYNC_MS = 20 * SECOND;
 
 async function readManifest({ folder, parts }: DataFolder) {
   function partNamed(name: string) {
@@ -43,7 +45,7 @@ async function readManifest({ folder, parts }: DataFolder) {
 async function catchUp(context: AccountContext, job: Job) {
   await job.advance('syncing', null);
   const signal = AbortSignal.any([job.signal, AbortSignal.timeout(LONGEST_SYNC_MS)]);
-  if (context.online.get()) await syncNow(context, { signal }).catch(() => {});
+  if (context.online.get()) await quietly(syncNow(context, { signal }));
   await job.advance();
 }
 
