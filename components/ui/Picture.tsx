@@ -1,5 +1,6 @@
 import { Image } from 'expo-image';
 import { cssInterop } from 'nativewind';
+import { useLoadable } from '@/hooks/useLoadable';
 
 cssInterop(Image, { className: 'style' });
 
@@ -15,7 +16,7 @@ export interface PictureProps {
 export function Picture({ uri, alt, className, fit = 'cover' }: PictureProps) {
   return (
     <Image
-      source={uri}
+      source={useLoadable(uri)}
       recyclingKey={uri}
       accessible={Boolean(alt)}
       accessibilityLabel={alt}
