@@ -68,6 +68,12 @@ export default defineConfig(
     plugins: { tuckbird: { rules: { layers } } },
     rules: { 'tuckbird/layers': ['error', LAYERS] },
   },
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: [...TESTS, 'bench/**'],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: { '@typescript-eslint/no-floating-promises': 'error' },
+  },
   { files: ON_DEVICE, ignores: [...TESTS, '**/*.web.*'], rules: hermesRules },
   {
     files: [UI, 'platform/**/*.tsx'],

@@ -1,4 +1,7 @@
-/** For work whose failure is harmless, or is shown elsewhere. It need not be awaited. */
-export async function quietly(work: Promise<unknown>): Promise<void> {
+/** For work whose failure is harmless, or is shown elsewhere. Resolves once it has ended. */
+export async function ignoreFailure(work: Promise<unknown>): Promise<void> {
   await work.catch(() => {});
 }
+
+/** The same, for work that nobody waits on. */
+export const quietly = (work: Promise<unknown>): void => void ignoreFailure(work);

@@ -1,7 +1,7 @@
 import { lastAutomaticRun, type RunResult } from '@/db/collections/lastRun';
 import { forgetUnannounced } from '@/db/collections/runs';
 import { FailureError, failureOf, type Failure } from '@/lib/failure';
-import { quietly } from '@/lib/quietly';
+import { ignoreFailure } from '@/lib/quietly';
 import { matchTimeline } from '../collections/matchTimeline';
 import type { RunOptions } from '../collections/options';
 import { searchNetwork } from '../collections/searchNetwork';
@@ -18,7 +18,7 @@ const fetchesOf = perAccount(() => ({ running: 0 }));
 
 /** The engine loads on first use, after the first screen. Sync shows its own failures in Settings. */
 export const syncQuietly = (context: AccountContext, signal?: AbortSignal) =>
-  quietly(import('../sync/sync').then(({ syncNow }) => syncNow(context, { signal })));
+  ignoreFailure(import('../sync/sync').then(({ syncNow }) => syncNow(context, { signal })));
 
 /** Matches posts that came by scrolling or from a gap, unless a refresh is about to. */
 export async function matchBetweenRefreshes(context: AccountContext): Promise<void> {

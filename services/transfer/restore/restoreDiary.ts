@@ -1,7 +1,7 @@
 import type { Transaction } from '@/db/database';
 import { chunk } from '@/lib/chunk';
 import { FailureError } from '@/lib/failure';
-import { quietly } from '@/lib/quietly';
+import { ignoreFailure } from '@/lib/quietly';
 import { SECOND } from '@/lib/time';
 import { sumOf } from '@/lib/transfer/types';
 import type { IncomingFile } from '@/platform/files/types';
@@ -45,7 +45,7 @@ async function readManifest({ folder, parts }: DataFolder) {
 async function catchUp(context: AccountContext, job: Job) {
   await job.advance('syncing', null);
   const signal = AbortSignal.any([job.signal, AbortSignal.timeout(LONGEST_SYNC_MS)]);
-  if (context.online.get()) await quietly(syncNow(context, { signal }));
+  if (context.online.get()) await ignoreFailure(syncNow(context, { signal }));
   await job.advance();
 }
 
