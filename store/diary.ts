@@ -1,5 +1,6 @@
 import type { Change } from '@/db/changes';
-import { countEntries, type Place } from '@/db/diary/list';
+import { diaryCount } from '@/db/diary/count';
+import { countAnniversaries, type Place } from '@/db/diary/list';
 import { CAUGHT_UP } from '@/db/diary/searchIndex';
 import type { DiaryView } from '@/lib/diary/types';
 import { entryIdOf } from '@/lib/records';
@@ -15,6 +16,7 @@ const imageTags = (keys: readonly string[] = []) =>
 export const {
   useDiaryInfiniteQuery,
   useEntryCountQuery,
+  useAnniversaryCountQuery,
   useEntryQuery,
   useSaveNoteMutation,
   useSavePhotoMutation,
@@ -35,7 +37,14 @@ export const {
       // Each keystroke of a search is a query of its own.
       keepUnusedDataFor: 5,
     }),
-    entryCount: build.query({ queryFn: fromDatabase(countEntries), providesTags: ['diary'] }),
+    entryCount: build.query<number, void>({
+      queryFn: fromDatabase(diaryCount.read),
+      providesTags: [diaryCount.tag],
+    }),
+    anniversaryCount: build.query({
+      queryFn: fromDatabase(countAnniversaries),
+      providesTags: ['diary'],
+    }),
     entry: build.query({
       queryFn: fromService(openEntry),
       providesTags: (result, _error, postId) => [

@@ -21,7 +21,7 @@ export default function DiaryScreen() {
   const [filter, setFilter] = useState(ALL);
   const [typed, setTyped] = useState('');
   const query = useDeferredValue(typed.trim());
-  const { data: count } = useEntryCountQuery(ALL);
+  const { data: count } = useEntryCountQuery();
   const narrowed = filter.kind !== 'all' || query !== '';
 
   const openMenu = () =>

@@ -2,7 +2,7 @@ import { startOfDay } from 'date-fns/startOfDay';
 import { useTranslation } from 'react-i18next';
 import { useNow } from '@/hooks/useNow';
 import type { DiaryFilter } from '@/lib/diary/types';
-import { useEntryCountQuery } from '@/store/diary';
+import { useAnniversaryCountQuery } from '@/store/diary';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Row';
 
@@ -10,7 +10,7 @@ import { Row } from '../ui/Row';
 export function OnThisDay({ onOpen }: { onOpen: (filter: DiaryFilter) => void }) {
   const { t } = useTranslation();
   const filter = { kind: 'anniversary', day: startOfDay(useNow()).getTime() } as const;
-  const { currentData: count } = useEntryCountQuery(filter);
+  const { currentData: count } = useAnniversaryCountQuery(filter.day);
   if (!count) return null;
   return (
     <Card className="mb-2 p-1.5">

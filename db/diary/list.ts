@@ -68,5 +68,5 @@ export function listPlaces(
     .limit(limit);
 }
 
-export const countEntries = (reader: Reader, filter: DiaryFilter) =>
-  reader.$count(entries, within(reader, filter));
+export const countAnniversaries = (reader: Reader, day: number) =>
+  reader.$count(entries, within(reader, { kind: 'anniversary', day }));

@@ -4,10 +4,12 @@ import type { Transaction } from '../database';
 import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
 import { searchBacklog } from '../schema/diarySearch';
 import { relistAnnotated } from './annotated';
+import { moveDiaryCount } from './count';
 import { trackImages } from './images';
 
 // Every change to an entry or an annotation comes through here, which keeps the image rows, the
-// search index and the screens in step. Each call is a few statements, however many rows it has.
+// counts, the search index and the screens in step. Each call is a few statements, however many
+// rows it has.
 
 const idsOf = (rows: readonly { id: string }[]) => rows.map((row) => row.id);
 
@@ -32,11 +34,12 @@ async function touchEntries(tx: Transaction, entryIds: readonly string[]) {
 export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
   if (rows.length === 0) return;
   const replaced = await tx
-    .select({ pictures: entries.pictures })
+    .select({ id: entries.id, deleted: entries.deleted, pictures: entries.pictures })
     .from(entries)
     .where(isAmong(entries.id, idsOf(rows)));
   const postIds = rows.map((row) => row.postId);
   await keepingCounts(tx, postIds, () => putMany(tx, entries, rows));
+  await moveDiaryCount(tx, replaced, rows);
   await trackImages(
     tx,
     pictureKeysOf(replaced),
@@ -74,13 +77,12 @@ export async function putAnnotations(tx: Transaction, rows: readonly Annotation[
 /** Removes entries without a tombstone. Their annotations and memberships are left as they are. */
 export async function removeEntries(tx: Transaction, ids: readonly string[]) {
   const named = isAmong(entries.id, ids);
-  const removed = await tx
-    .select({ id: entries.id, postId: entries.postId, pictures: entries.pictures })
-    .from(entries)
-    .where(named);
+  const { id, postId, deleted, pictures } = entries;
+  const removed = await tx.select({ id, postId, deleted, pictures }).from(entries).where(named);
   if (removed.length === 0) return;
   const postIds = removed.map((row) => row.postId);
   await keepingCounts(tx, postIds, () => tx.delete(entries).where(named));
+  await moveDiaryCount(tx, removed, []);
   await trackImages(tx, pictureKeysOf(removed), []);
   await touchEntries(tx, idsOf(removed));
   tx.announce('marks', postIds);

@@ -3,17 +3,9 @@ import { globSync } from 'tinyglobby';
 import { card, expect, signIn, test } from '../support/browser';
 import { press } from '../support/browser/feed';
 import { connect } from '../support/connection';
+import { scansIn } from '../support/queryPlans';
 
 test.use({ networkOptions: { world: 'sample', arrivals: false } });
-
-const MAY_BE_SCANNED = [
-  // A screen lists every row of these.
-  ...['collections', 'collection_runs', 'conversations', 'drafts'],
-  // These have a fixed bound, or one row a device.
-  ...['posts', 'profiles', 'device_places'],
-  // A queue, read from one end.
-  'search_backlog',
-];
 
 /** Runs in the page: notes each statement on its way to SQLite's worker. */
 function recordStatements() {
@@ -70,19 +62,6 @@ test('no query behind a screen scans a table that grows with use', async ({ page
   const database = connect();
   for (const file of globSync('drizzle/*.sql').sort())
     await database.exec(readFileSync(file, 'utf8'));
-  const namesOf = async (which) =>
-    (await database.query(`select name from sqlite_schema where ${which}`, [])).flat();
-  const growing = (await namesOf("type = 'table'")).filter(
-    (name) => !MAY_BE_SCANNED.includes(name),
-  );
-  const partialIndexes = await namesOf("type = 'index' and sql like '% where %'");
-  const scans = [];
-  for (const sql of statements) {
-    for (const [, , , step] of await database.query(`explain query plan ${sql}`, [])) {
-      const [, table, index] = /^SCAN (\w+)(?:.* INDEX (\w+))?/.exec(step) ?? [];
-      if (growing.includes(table) && !partialIndexes.includes(index)) scans.push(`${step}: ${sql}`);
-    }
-  }
   expect(statements.size).toBeGreaterThan(50);
-  expect(scans).toEqual([]);
+  expect(scansIn(database, statements)).toEqual([]);
 });
