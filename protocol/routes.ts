@@ -11,6 +11,10 @@ export const ROUTES = {
   /** Followed by the network's own path. */
   passThrough: '/api/network',
   readLater: '/api/read-later',
+  pull: '/sync/pull',
+  push: '/sync/push',
+  /** Followed by an image's key. */
+  media: '/media',
 } as const;
 
 /** Marks a pass-through reply as the network's own, and names the token that the call carried. */

@@ -58,8 +58,12 @@ export async function describeCollection(reader: Reader, id: string) {
   return { ...summary, offered };
 }
 
+/** Tombstones included. */
+export const findCollections = (reader: Reader, ids: readonly string[]) =>
+  reader.select().from(collections).where(isAmong(collections.id, ids));
+
 export async function findCollection(reader: Reader, id: string) {
-  const [row] = await reader.select().from(collections).where(eq(collections.id, id));
+  const [row] = await findCollections(reader, [id]);
   return row;
 }
 

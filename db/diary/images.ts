@@ -1,4 +1,4 @@
-import { and, eq, notExists } from 'drizzle-orm';
+import { and, eq, notExists, sql } from 'drizzle-orm';
 import { insertMany, isAmong } from '../bulk';
 import type { Reader, Transaction } from '../database';
 import { annotations, images } from '../schema/diary';
@@ -44,3 +44,10 @@ export async function storedAmong(reader: Reader, keys: readonly string[]): Prom
     .where(and(isAmong(images.key, keys), eq(images.stored, true)));
   return rows.map((row) => row.key);
 }
+
+/** Those of these images that a record names and this device has no bytes for. */
+export const lackingAmong = (reader: Reader, keys: readonly string[]) =>
+  reader
+    .select()
+    .from(images)
+    .where(and(isAmong(images.key, keys), sql`not ${images.stored} and not ${images.unused}`));

@@ -21,8 +21,12 @@ export const annotationsOf = (reader: Reader, entryIds: readonly string[]) =>
     .where(and(isAmong(annotations.diaryEntryId, entryIds), eq(annotations.deleted, false)))
     .orderBy(asc(annotations.createdAt), asc(annotations.id));
 
+/** Tombstones included. */
+export const findAnnotations = (reader: Reader, ids: readonly string[]) =>
+  reader.select().from(annotations).where(isAmong(annotations.id, ids));
+
 export async function findAnnotation(reader: Reader, id: string): Promise<Annotation | null> {
-  const [annotation] = await reader.select().from(annotations).where(eq(annotations.id, id));
+  const [annotation] = await findAnnotations(reader, [id]);
   return annotation ?? null;
 }
 

@@ -1,24 +1,14 @@
-import { and, eq, exists, sql } from 'drizzle-orm';
-import { isAmong } from '../bulk';
+import { and, eq, sql } from 'drizzle-orm';
 import type { Reader } from '../database';
+import { passes } from '../diary/filters';
 import { annotationsByEntry, membershipsOf } from '../diary/read';
-import { collectionItems, collections } from '../schema/collections';
-import { annotations, entries, images, type Entry } from '../schema/diary';
+import { entries, type Entry } from '../schema/diary';
 
-function inScope(reader: Reader, collectionId: string | undefined) {
-  if (!collectionId) return eq(entries.deleted, false);
-  const membership = reader
-    .select({ id: collectionItems.id })
-    .from(collectionItems)
-    .where(
-      and(
-        eq(collectionItems.postId, entries.postId),
-        // The plus sign keeps SQLite from reading the whole collection for every entry.
-        sql`+${collectionItems.collectionId} = ${collectionId} and not ${collectionItems.deleted}`,
-      ),
-    );
-  return and(eq(entries.deleted, false), exists(membership));
-}
+const inScope = (reader: Reader, id: string | undefined) =>
+  and(
+    eq(entries.deleted, false),
+    passes(reader, id ? { kind: 'collection', id } : { kind: 'all' }),
+  );
 
 export const countToExport = (reader: Reader, collectionId?: string) =>
   reader.$count(entries, inScope(reader, collectionId));
@@ -57,18 +47,3 @@ export async function entriesToExport(reader: Reader, { collectionId, after, lim
 }
 
 export type WholeEntry = Awaited<ReturnType<typeof entriesToExport>>[number];
-
-/** Tombstones included. */
-export const findAnnotations = (reader: Reader, ids: readonly string[]) =>
-  reader.select().from(annotations).where(isAmong(annotations.id, ids));
-
-/** Tombstones included. */
-export const findCollections = (reader: Reader, ids: readonly string[]) =>
-  reader.select().from(collections).where(isAmong(collections.id, ids));
-
-/** Those of these images that a record names and this device has no bytes for. */
-export const lackingAmong = (reader: Reader, keys: readonly string[]) =>
-  reader
-    .select()
-    .from(images)
-    .where(and(isAmong(images.key, keys), sql`not ${images.stored} and not ${images.unused}`));

@@ -4,10 +4,11 @@ import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
+import { millisecondsInDay } from 'date-fns/constants';
 import { SYNC_LIMITS } from '@/protocol/sync';
 import { Refusal } from '../errors';
 
-const ABANDONED_AFTER_MS = 24 * 3_600_000;
+const ABANDONED_AFTER_MS = millisecondsInDay;
 
 const incomingFolder = (dataDir: string) => join(dataDir, 'images', 'incoming');
 

@@ -2,12 +2,14 @@ import { createReadStream } from 'node:fs';
 import type { Readable } from 'node:stream';
 import type { FastifyPluginAsync, FastifyRequest } from 'fastify';
 import * as z from 'zod/mini';
+import { ROUTES } from '@/protocol/routes';
 import { IMAGE_TYPE, SYNC_LIMITS, tokenSchema } from '@/protocol/sync';
 import type { Backend } from '../backend';
 import { Refusal } from '../errors';
 import { ACCOUNT_LIMITS, changeAccount } from './account';
 import { imagePath, imageTooLarge, placeFile, receiveFile, sizeOfFile } from './imageFiles';
 
+const IMAGE_ROUTE = `${ROUTES.media}/:key`;
 const paramsSchema = z.object({ key: tokenSchema });
 
 export const imageRoutes: FastifyPluginAsync<Backend> = async (app, { store, settings, now }) => {
@@ -20,7 +22,7 @@ export const imageRoutes: FastifyPluginAsync<Backend> = async (app, { store, set
     return { key, path: imagePath(settings.dataDir, session.accountId, key) };
   }
 
-  app.put<{ Body?: Readable }>('/media/:key', async (request, reply) => {
+  app.put<{ Body?: Readable }>(IMAGE_ROUTE, async (request, reply) => {
     const { key, path } = locate(request);
     const account_id = request.session.accountId;
     if (Number(request.headers['content-length']) > SYNC_LIMITS.imageBytes) throw imageTooLarge();
@@ -44,7 +46,7 @@ export const imageRoutes: FastifyPluginAsync<Backend> = async (app, { store, set
     return reply.code(204).send();
   });
 
-  app.get('/media/:key', { compress: false }, async (request, reply) => {
+  app.get(IMAGE_ROUTE, { compress: false }, async (request, reply) => {
     const { path } = locate(request);
     const size = await sizeOfFile(path);
     if (size === null) throw new Refusal(404, 'notFound');

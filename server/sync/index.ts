@@ -1,4 +1,6 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import type { FastifyPluginAsync } from 'fastify';
+import { ROUTES } from '@/protocol/routes';
 import { pullQuerySchema, pushSchema, SYNC_LIMITS } from '@/protocol/sync';
 import type { Backend } from '../backend';
 import { makeImageFolder } from './imageFiles';
@@ -7,7 +9,7 @@ import { pull } from './pull';
 import { purge } from './purge';
 import { push } from './push';
 
-const PURGE_EVERY_MS = 3_600_000;
+const PURGE_EVERY_MS = millisecondsInHour;
 /** At the default level, compressing a page takes longer than reading it. */
 const FAST_GZIP = { zlibOptions: { level: 2 } };
 
@@ -15,11 +17,11 @@ export const syncRoutes: FastifyPluginAsync<Backend> = async (app, shared) => {
   const backend = { ...shared, startedAt: shared.now() };
   await makeImageFolder(backend.settings.dataDir);
 
-  app.get('/sync/pull', { compress: FAST_GZIP }, async ({ session, query }, reply) => {
+  app.get(ROUTES.pull, { compress: FAST_GZIP }, async ({ session, query }, reply) => {
     const page = await pull(backend.store, session.accountId, pullQuerySchema.parse(query));
     return reply.type('application/json').send(page);
   });
-  app.post('/sync/push', { bodyLimit: SYNC_LIMITS.pushBytes }, async ({ session, body }) =>
+  app.post(ROUTES.push, { bodyLimit: SYNC_LIMITS.pushBytes }, async ({ session, body }) =>
     push(backend, session.accountId, pushSchema.parse(body)),
   );
   await app.register(imageRoutes, shared);

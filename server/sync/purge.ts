@@ -1,5 +1,6 @@
 import { rm } from 'node:fs/promises';
 import { setImmediate } from 'node:timers/promises';
+import { millisecondsInDay } from 'date-fns/constants';
 import { sql } from 'kysely';
 import type { Backend } from '../backend';
 import type { Store } from '../store';
@@ -7,7 +8,7 @@ import { changeAccount, type Account } from './account';
 import { imagePath, removeAbandonedFiles } from './imageFiles';
 import { forgetImageUses } from './imageUses';
 
-const KEPT_MS = 30 * 24 * 3_600_000;
+const KEPT_MS = 30 * millisecondsInDay;
 const ROWS_AT_ONCE = 500;
 
 const sizeOf = (rows: readonly { size: number }[]) => rows.reduce((sum, row) => sum + row.size, 0);

@@ -1,15 +1,19 @@
 import type * as z from 'zod/mini';
 import { FailureError, type Failure } from '@/lib/failure';
+import { HOUR, MINUTE } from '@/lib/time';
+import { errorReply } from '@/protocol/errors';
+import { ROUTES } from '@/protocol/routes';
 import { IMAGE_TYPE, pageSchema, pushReplySchema, type Push, type Refusal } from '@/protocol/sync';
 import type { AccountContext } from '../context';
+import { bodyOf, postJson } from '../session/auth';
 import type { Call } from '../session/types';
 import type { Reply } from '../session/wholeReply';
 
-const RECORDS_TIMEOUT_MS = 60_000;
+const RECORDS_TIMEOUT_MS = MINUTE;
 /** Enough for the largest image at about 300 kbit/s. */
-const IMAGE_TIMEOUT_MS = 300_000;
-const DEFAULT_PAUSE_MS = 60_000;
-const LONGEST_PAUSE_MS = 3_600_000;
+const IMAGE_TIMEOUT_MS = 5 * MINUTE;
+const DEFAULT_PAUSE_MS = MINUTE;
+const LONGEST_PAUSE_MS = HOUR;
 
 const IMAGE_REFUSALS: Record<number, Refusal['reason']> = {
   400: 'invalid',
@@ -42,29 +46,30 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
 
   async function read<T>(response: Reply, schema: z.ZodMiniType<T>): Promise<T> {
     expectSuccess(response);
-    return schema.safeParse(await response.json().catch(badReply)).data ?? badReply();
+    return (await bodyOf(response, schema)) ?? badReply();
   }
 
   return {
     async pull(since: string | null) {
       const query = new URLSearchParams({ since: since ?? '', device: context.deviceId });
-      return read(await call(`/sync/pull?${query}`, { timeoutMs: RECORDS_TIMEOUT_MS }), pageSchema);
+      return read(
+        await call(`${ROUTES.pull}?${query}`, { timeoutMs: RECORDS_TIMEOUT_MS }),
+        pageSchema,
+      );
     },
 
     /** Null when the server wants a pull first, after a purge or a restore. */
     async push(push: Omit<Push, 'device'>) {
-      const response = await call('/sync/push', {
-        method: 'POST',
-        headers: { 'content-type': 'application/json' },
-        body: JSON.stringify({ ...push, device: context.deviceId }),
+      const response = await call(ROUTES.push, {
+        ...postJson({ ...push, device: context.deviceId }),
         timeoutMs: RECORDS_TIMEOUT_MS,
       });
-      if (response.status === 409 && (await response.text()).includes('pullFirst')) return null;
-      return read(response, pushReplySchema);
+      const refusal = response.status === 409 ? await bodyOf(response, errorReply) : undefined;
+      return refusal?.error === 'pullFirst' ? null : read(response, pushReplySchema);
     },
 
     async upload(key: string, bytes: Uint8Array): Promise<Refusal['reason'] | 'uploaded'> {
-      const response = await call(`/media/${key}`, {
+      const response = await call(`${ROUTES.media}/${key}`, {
         method: 'PUT',
         headers: { 'content-type': IMAGE_TYPE },
         body: bytes,
@@ -77,7 +82,7 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
 
     /** Null when the server does not have it. */
     async download(key: string): Promise<Uint8Array | null> {
-      const response = await call(`/media/${key}`, { timeoutMs: IMAGE_TIMEOUT_MS });
+      const response = await call(`${ROUTES.media}/${key}`, { timeoutMs: IMAGE_TIMEOUT_MS });
       if (response.status === 404) return null;
       expectSuccess(response);
       // A hotel's sign-in page also answers 200, and must not be saved as somebody's photo.

@@ -26,9 +26,7 @@ function refusalFailure({ refused }: Cycle): Failure | null {
 }
 
 const report = (context: AccountContext, outcome: Partial<SyncOutcome>) =>
-  context.db.write(async (tx) => {
-    await syncOutcome.write(tx, { ...(await syncOutcome.read(tx)), ...outcome });
-  });
+  context.db.write((tx) => syncOutcome.update(tx, outcome));
 
 /** Pull and repair, upload, push, download. True when another cycle has work to do at once. */
 async function runCycle(cycle: Cycle): Promise<boolean> {

@@ -1,8 +1,7 @@
 import type { Transaction } from '@/db/database';
 import type { Image } from '@/db/diary/imageWork';
-import { markStored } from '@/db/diary/images';
+import { lackingAmong, markStored } from '@/db/diary/images';
 import { markVanished, uploadAgain } from '@/db/sync/images';
-import { lackingAmong } from '@/db/transfer/read';
 import { chunk } from '@/lib/chunk';
 import { sumOf, type Tally } from '@/lib/transfer/types';
 import type { AccountContext } from '../context';

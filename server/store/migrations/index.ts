@@ -1,7 +1,7 @@
 import type { Migration } from 'kysely';
-import { syncMigration } from '../../sync/migration';
 import { accountsMigration } from './accounts';
 import { readLaterMigration } from './readLater';
+import { syncMigration } from './sync';
 
 /** Applied at start, in the order of their names. A released migration never changes. */
 export const migrations: Record<string, Migration> = {

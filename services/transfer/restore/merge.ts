@@ -1,10 +1,9 @@
-import { findItems } from '@/db/collections/read';
+import { findCollections, findItems } from '@/db/collections/read';
 import { putCollections, putItems } from '@/db/collections/write';
 import type { Transaction } from '@/db/database';
-import { annotationsByEntry, entriesOf } from '@/db/diary/read';
+import { annotationsByEntry, entriesOf, findAnnotations } from '@/db/diary/read';
 import { putAnnotations, putEntries } from '@/db/diary/write';
 import type { Annotation, Entry } from '@/db/schema/diary';
-import { findAnnotations, findCollections } from '@/db/transfer/read';
 import { storable } from '@/lib/diary/notes';
 import { entryIdOf, membershipIdOf, type Writer } from '@/lib/records';
 import type { Tally } from '@/lib/transfer/types';

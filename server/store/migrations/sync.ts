@@ -1,5 +1,5 @@
 import { sql, type Migration } from 'kysely';
-import { ownedByAccount, required } from '../store/columns';
+import { ownedByAccount, required } from '../columns';
 
 export const syncMigration: Migration = {
   async up({ schema }) {
