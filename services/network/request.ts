@@ -7,6 +7,7 @@ import { holdOn } from '@/lib/usage/limits';
 import { billingDay, type PricedItem } from '@/lib/usage/prices';
 import type { AccountContext } from '../context';
 import type { Call } from '../session/types';
+import type { Reply } from '../session/wholeReply';
 import { withinBudget } from '../usage/budget';
 import { currentLimits, recordCall } from './ledger';
 import { endOfPause } from './limits';
@@ -41,7 +42,7 @@ async function exchange<Content>(
   context: AccountContext,
   call: NetworkRequest,
   { automatic = false, signal }: CallOptions,
-  read: (response: Response) => Promise<{ content: Content; objects: Bill['objects'] }>,
+  read: (response: Reply) => Promise<{ content: Content; objects: Bill['objects'] }>,
 ): Promise<Content> {
   const { endpoint, subject, action } = call;
   const hold = holdOn(await currentLimits(context), endpoint, context.now());
