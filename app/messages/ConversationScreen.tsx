@@ -48,7 +48,7 @@ function Conversation({ id }: { id: string }) {
         </>
       }
     >
-      {failure && <InboxFailure failure={failure} onRetry={refresh} />}
+      {failure && people && <InboxFailure failure={failure} onRetry={refresh} />}
       <AboveKeyboard>
         <View className="flex-1">
           {rows.length > 0 ? (

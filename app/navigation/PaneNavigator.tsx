@@ -73,7 +73,7 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
       <View
         pointerEvents={open ? 'auto' : 'none'}
         className={
-          split ? 'flex-1 border-s border-line' : `absolute inset-0 ${open ? '' : 'web:hidden'}`
+          split ? 'flex-1 border-s border-edge' : `absolute inset-0 ${open ? '' : 'web:hidden'}`
         }
       >
         <PaneScope pane="detail">

@@ -9,7 +9,7 @@ import { Tap } from '@/components/ui/Tap';
 import { SHADOWS } from '@/components/ui/theme/tokens';
 import { useUnreadRows } from '@/hooks/useFeed';
 import { useGo, type TabName } from '@/hooks/useGo';
-import { useTabBarFrame, useWide } from '@/hooks/useLayout';
+import { useRoomy, useTabBarFrame, useWide } from '@/hooks/useLayout';
 import { useUnreadMessages } from '@/hooks/useUnreadMessages';
 
 export const RAIL_WIDTH = 80;
@@ -39,7 +39,7 @@ function Tab({ name, active, unread, onPress }: TabProps) {
       accessibilityHint={unread > 0 ? t('common.unread', { count: unread }) : undefined}
       aria-selected={active}
       onPress={onPress}
-      className="h-[62px] grow items-center justify-center gap-1 rounded-card pt-2"
+      className="h-[62px] grow items-center justify-center gap-1 rounded-card pt-1"
     >
       <View
         className={`h-10 w-12 items-center justify-center rounded-control ${active ? 'bg-accent-soft' : ''}`}
@@ -49,7 +49,9 @@ function Tab({ name, active, unread, onPress }: TabProps) {
           size={23}
           tone={active ? 'accent' : 'muted'}
         />
-        <Badge count={unread} className="absolute -end-2 -top-1" />
+        <View className="absolute -end-4 -top-1 min-w-9 items-start">
+          <Badge count={unread} />
+        </View>
       </View>
       <View className={`size-1 rounded-full ${active ? 'bg-accent' : ''}`} />
     </Tap>
@@ -60,6 +62,7 @@ function Tab({ name, active, unread, onPress }: TabProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const go = useGo();
   const wide = useWide();
+  const roomy = useRoomy();
   const frame = useTabBarFrame();
   const unread: Partial<Record<TabName, number>> = {
     Timeline: useUnreadRows('home').length,
@@ -81,11 +84,11 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   if (wide) {
     return (
       <View
-        className="border-e border-line bg-card"
+        className="border-e border-edge bg-card"
         style={{ width: RAIL_WIDTH, paddingTop: insets.top }}
       >
-        <ScrollView contentContainerClassName="items-center gap-4 py-3">
-          <Mark size={44} />
+        <ScrollView contentContainerClassName={`items-center gap-4 ${roomy ? 'py-3' : ''}`}>
+          {roomy && <Mark size={44} />}
           <View role="tablist" className="w-full px-2">
             {tabs}
           </View>
@@ -98,7 +101,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
       className="absolute inset-x-5 z-10 rounded-full"
       style={{ ...frame, ...SHADOWS.floating }}
     >
-      <View className="absolute inset-0 overflow-hidden rounded-full border border-line">
+      <View className="absolute inset-0 overflow-hidden rounded-full border border-edge">
         <Glass />
       </View>
       <View role="tablist" className="flex-1 flex-row items-center px-2">

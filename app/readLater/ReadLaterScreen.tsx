@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectedAccounts } from '@/components/readLater/ConnectedAccounts';
 import { ConnectForm } from '@/components/readLater/ConnectForm';
-import { Banner } from '@/components/ui/Banner';
+import { RetryBanner } from '@/components/ui/Banner';
 import { Body } from '@/components/ui/Body';
 import { Loaded } from '@/components/ui/Loaded';
 import { Screen } from '@/components/ui/Screen';
@@ -29,12 +29,11 @@ export default function ReadLaterScreen() {
     if (online) void refresh(secrets);
   }, [online, refresh]);
 
-  const retry = { label: t('common.retry'), onPress: () => void refresh(secrets) };
   return (
     <Screen title={t('readLater.title')} subtitle={t('readLater.subtitle')}>
       <Body>
         {online && error && (
-          <Banner icon="alert-circle" tint="warn" text={describeFailure(error)} action={retry} />
+          <RetryBanner text={describeFailure(error)} onRetry={() => void refresh(secrets)} />
         )}
         <Section title={t('readLater.connected')}>
           <Loaded query={query} shape="row">

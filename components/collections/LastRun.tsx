@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
+import type { RunResult } from '@/db/collections/lastRun';
 import { describeFailure } from '@/locales/failures';
 import { formatTime } from '@/locales/format';
 import { useLastRunQuery } from '@/store/refresh';
-import { ErrorState, Loading } from '../ui/Loaded';
+import { Loaded } from '../ui/Loaded';
 import { Row } from '../ui/Row';
 
-export function LastRun() {
+function Outcome({ run }: { run?: RunResult | null }) {
   const { t } = useTranslation();
-  const { data: run, error, refetch } = useLastRunQuery(undefined);
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (run === undefined) return <Loading shape="row" />;
   if (!run)
     return (
       <Row
@@ -34,5 +32,13 @@ export function LastRun() {
       label={formatTime(at, 'moment')}
       hint={lines.join('\n')}
     />
+  );
+}
+
+export function LastRun() {
+  return (
+    <Loaded query={useLastRunQuery(undefined)} shape="row">
+      {(run) => <Outcome run={run} />}
+    </Loaded>
   );
 }

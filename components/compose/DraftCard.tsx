@@ -38,7 +38,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
       <View className="flex-row items-center ps-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <Chip {...STAGES[stage]} label={t(`compose.drafts.stages.${stage}`)} />
-          <Text variant="overline" tone="muted">
+          <Text variant="small" tone="muted">
             {t(`compose.drafts.kinds.${kind}`, { age: formatAge(draft.updatedAt, now) })}
           </Text>
         </View>
@@ -54,7 +54,7 @@ export function DraftCard({ draft }: { draft: Draft }) {
       <Tap
         label={text ? null : t('common.edit')}
         onPress={open}
-        className="min-h-11 gap-2 px-2 pb-2"
+        className="min-h-11 justify-center gap-2 px-2 pb-2"
       >
         {text ? <RichText text={text} numberOfLines={6} /> : null}
         {photos.length > 0 && (

@@ -4,7 +4,7 @@ import { useNow } from '@/hooks/useNow';
 import type { Discussion } from '@/lib/discussion/types';
 import { SEARCH_REACH_MS } from '@/lib/search/reach';
 import { describeFailure } from '@/locales/failures';
-import { Banner } from '../ui/Banner';
+import { Banner, RetryBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loading } from '../ui/Loaded';
@@ -26,11 +26,9 @@ export function DiscussionEnd({ discussion, state }: Props) {
   if (loading && sources.includes('none')) return <Loading className="" />;
   if (error)
     return (
-      <Banner
-        icon="alert-circle"
-        tint="warn"
+      <RetryBanner
         text={t(`discussion.incomplete.${tab}`, { reason: describeFailure(error) })}
-        action={{ label: t('common.retry'), onPress: state.refresh }}
+        onRetry={state.refresh}
       />
     );
   if (sources.includes('some'))

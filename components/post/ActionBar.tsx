@@ -30,6 +30,9 @@ export const actionStates = (marks: Marks | null) =>
     archive: marks?.archived ? 'archived' : 'archive',
   }) as const;
 
+// Slots of one width, filled from their start, line the icons up from card to card.
+const COUNTED = 'pe-1.5 ps-2 web:min-w-[clamp(44px,22%,64px)]';
+
 interface ChipProps {
   state: keyof typeof LOOKS;
   label: string;
@@ -42,7 +45,7 @@ function ActionChip({ state, count, ...tap }: ChipProps) {
   return (
     <Tap
       {...tap}
-      className={`min-h-11 min-w-11 flex-row items-center justify-center gap-1 rounded-control px-1.5 ${tint ? TINTS[tint] : ''}`}
+      className={`min-h-11 min-w-11 flex-row items-center gap-1 rounded-control ${count === undefined ? 'justify-center' : COUNTED} ${tint ? TINTS[tint] : ''}`}
     >
       <Icon name={icon} size={19} tone={tone} />
       {count ? (

@@ -32,11 +32,12 @@ function Aside({ icon, tone = 'muted', text }: { icon: IconName; tone?: Tone; te
   );
 }
 
+/** Where the line is too short, the age moves whole to the next. */
 function Byline({ post }: { post: Post }) {
-  const age = formatAge(listedAt(post), useNow());
+  const age = formatAge(listedAt(post), useNow()).replaceAll(' ', '\u00A0');
   const { handle } = post.author;
   return (
-    <Text variant="small" tone="muted" numberOfLines={1}>
+    <Text variant="small" tone="muted" className="max-w-full">
       {handle ? i18n.t('post.byline', { handle, age }) : age}
     </Text>
   );

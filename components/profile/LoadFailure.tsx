@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useOnline } from '@/hooks/useAccount';
 import type { ProfileState } from '@/hooks/useProfile';
 import { describeFailure } from '@/locales/failures';
-import { Banner } from '../ui/Banner';
+import { RetryBanner } from '../ui/Banner';
 
 /** Says why saved posts may be behind. Offline, the screen's own strip says as much. */
 export function LoadFailure({ state, partial }: { state: ProfileState; partial?: boolean }) {
@@ -11,11 +11,9 @@ export function LoadFailure({ state, partial }: { state: ProfileState; partial?:
   if (!state.error || !state.saved?.posts || !(online || partial)) return null;
   const reason = describeFailure(state.error);
   return (
-    <Banner
-      icon="alert-circle"
-      tint="warn"
+    <RetryBanner
       text={t(partial ? 'insights.partial' : 'insights.stale', { reason })}
-      action={{ label: t('common.retry'), onPress: state.refresh }}
+      onRetry={state.refresh}
     />
   );
 }

@@ -92,6 +92,7 @@ export function ConnectForm({
               label={t(`readLater.kinds.${kind}.name`)}
               selected={kind === form.kind}
               onPress={() => change({ kind })}
+              className="grow"
             />
           ))}
         </View>

@@ -8,7 +8,7 @@ import { matchRanges } from '@/lib/words/matcher';
 import { describeFailure } from '@/locales/failures';
 import { useRunSearchMutation, useSearchResultsQuery } from '@/store/search';
 import { PostCard } from '../post/PostCard';
-import { Banner } from '../ui/Banner';
+import { RetryBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { List } from '../ui/List';
@@ -54,13 +54,7 @@ export function SearchResults({ text }: { text: string }) {
   return (
     <>
       {error && (online || originalArgs?.direction === 'older') && (
-        <Banner
-          icon="alert-circle"
-          tint="warn"
-          text={describeFailure(error)}
-          action={{ label: t('common.retry'), onPress: retry }}
-          className="mx-3 mt-1"
-        />
+        <RetryBanner text={describeFailure(error)} onRetry={retry} className="mx-3 mt-1" />
       )}
       <List
         data={results.posts}

@@ -4,7 +4,7 @@ import { stateOf, type SyncStatus } from '@/lib/sync/status';
 import { describeFailure } from '@/locales/failures';
 import { showFailure } from '@/store/overlays';
 import { useSyncNowMutation, useSyncStatusQuery } from '@/store/sync';
-import { SkeletonRow } from '../ui/Loaded';
+import { Loaded } from '../ui/Loaded';
 import { Progress } from '../ui/Progress';
 import { Row } from '../ui/Row';
 import { Spinner } from '../ui/Spinner';
@@ -45,11 +45,13 @@ function Status({ status }: { status: SyncStatus }) {
 /** The rows of the Sync card in Settings. */
 export function SyncRows() {
   const { t } = useTranslation();
-  const { data: status } = useSyncStatusQuery();
+  const query = useSyncStatusQuery();
   const [syncNow, { isLoading }] = useSyncNowMutation();
   return (
     <>
-      {status ? <Status status={status} /> : <SkeletonRow />}
+      <Loaded query={query} shape="row">
+        {(status) => <Status status={status} />}
+      </Loaded>
       <Row
         icon="sync"
         label={t('sync.syncNow')}

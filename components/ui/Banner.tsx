@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Action } from '@/store/overlays';
 import { Icon, type IconName } from './Icon';
@@ -33,5 +34,21 @@ export function Banner({ icon, text, tint = 'accent', action, className = '' }: 
         </Tap>
       )}
     </View>
+  );
+}
+
+/** Says that a part of the screen failed, while the rest still works. */
+export function RetryBanner({
+  onRetry,
+  ...rest
+}: Pick<Props, 'text' | 'className'> & { onRetry: () => void }) {
+  const { t } = useTranslation();
+  return (
+    <Banner
+      icon="alert-circle"
+      tint="warn"
+      action={{ label: t('common.retry'), onPress: onRetry }}
+      {...rest}
+    />
   );
 }

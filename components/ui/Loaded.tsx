@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { describeFailure, isOffline } from '@/locales/failures';
+import { RetryBanner } from './Banner';
 import { Card } from './Card';
 import { EmptyState } from './EmptyState';
 
@@ -20,7 +21,7 @@ export function SkeletonCard() {
 }
 
 /** Holds the place of a `Row`. */
-export function SkeletonRow() {
+function SkeletonRow() {
   return (
     <View className="flex-row items-center gap-3.5 p-2.5">
       <View className="size-11 rounded-control bg-control" />
@@ -96,5 +97,8 @@ interface Props<T> extends Pick<LoadingProps, 'shape'> {
 /** Shows a query's data, or else its loading or error state. */
 export function Loaded<T>({ query: { data, error, refetch }, shape, children }: Props<T>) {
   if (data !== undefined) return children(data);
-  return error ? <ErrorState error={error} onRetry={refetch} /> : <Loading shape={shape} />;
+  if (!error) return <Loading shape={shape} />;
+  if (shape === 'row')
+    return <RetryBanner text={describeFailure(error)} onRetry={refetch} className="m-2.5" />;
+  return <ErrorState error={error} onRetry={refetch} />;
 }

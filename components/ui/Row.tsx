@@ -37,7 +37,7 @@ export function Row({
           {label}
         </Text>
         {hint ? (
-          <Text variant="small" tone="muted" className="max-w-full">
+          <Text variant="small" tone={rest.disabled ? 'ink' : 'muted'} className="max-w-full">
             {hint}
           </Text>
         ) : null}

@@ -15,7 +15,7 @@ export function Tap({ label, onPress, haptic = 'light', className = '', ...rest 
       role="button"
       aria-label={label ?? undefined}
       {...rest}
-      className={`active:opacity-60 ${rest.disabled ? 'opacity-40' : ''} ${className}`}
+      className={`active:opacity-60 ${rest.disabled ? 'opacity-50' : ''} ${className}`}
       onPress={() => {
         haptics[haptic]();
         onPress();
