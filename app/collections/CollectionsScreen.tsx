@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { CollectionCard } from '@/components/collections/CollectionCard';
+import { NotSyncedYet } from '@/components/sync/NotSyncedYet';
 import { Body } from '@/components/ui/Body';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { List } from '@/components/ui/List';
@@ -29,6 +30,7 @@ export default function CollectionsScreen() {
         {(collections) =>
           collections.length === 0 ? (
             <Body>
+              <NotSyncedYet />
               <EmptyState
                 icon="albums"
                 title={t('collections.empty.title')}

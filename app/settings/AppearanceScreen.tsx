@@ -51,7 +51,9 @@ export default function AppearanceScreen() {
           <View className="flex-row gap-3 p-2">
             <Avatar uri={user.avatarUrl} />
             <View className="flex-1 gap-1">
-              <Text variant="name">{user.name}</Text>
+              <Text variant="name" className="max-w-full self-start">
+                {user.name}
+              </Text>
               <Text>
                 {t('sample')}{' '}
                 <Text variant="strong" tone="accent">

@@ -20,7 +20,7 @@ export function MatchFooter({ terms, imported, onRemove }: Props) {
   return (
     <View className="-mb-2 -me-1 -mt-3 flex-row items-center gap-1.5">
       <Icon name={ICONS[reason]} size={13} tone="accent" />
-      <Text variant="label" tone="accent" numberOfLines={2} className="flex-1 py-2">
+      <Text variant="label" tone="accent" numberOfLines={2} className="shrink py-2">
         {t(`collections.detail.${reason}`, { terms: terms.join(', ') })}
       </Text>
       <IconButton
@@ -28,6 +28,7 @@ export function MatchFooter({ terms, imported, onRemove }: Props) {
         icon="remove-circle-outline"
         label={t('collections.detail.remove')}
         onPress={onRemove}
+        className="ms-auto"
       />
     </View>
   );

@@ -16,7 +16,7 @@ const COUNTS = ['replyCount', 'repostCount', 'likeCount'] as const;
 
 /** The post in full, as it stood when it was archived. */
 export function Snapshot({ entry }: { entry: OpenedEntry }) {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
   const { profile } = usePostActions();
   const { post } = entry;
   const { name, handle, avatarUrl } = post.author;
@@ -49,7 +49,7 @@ export function Snapshot({ entry }: { entry: OpenedEntry }) {
       )}
       <PostMedia post={post} size="full" />
       <QuotedPost post={post} />
-      <Text variant="small" tone="muted">
+      <Text variant="small" tone="muted" direction={i18n.dir()}>
         {facts.filter(Boolean).join(' · ')}
       </Text>
       <View className="border-t border-line pt-3">

@@ -31,7 +31,9 @@ export function Keepsake() {
           </View>
         </View>
         <View className="flex-1 overflow-hidden rounded-control bg-accent-soft">
-          <Icon name="sunny" size={26} tone="bright" className="absolute end-5 top-2" />
+          <View className="absolute end-5 top-2">
+            <Icon name="sunny" size={26} tone="bright" />
+          </View>
           <View className="absolute start-20 top-8 size-52 rounded-full bg-accent-pale" />
           <View className="absolute -start-10 top-6 size-48 rounded-full bg-repost" />
         </View>

@@ -6,7 +6,7 @@ import { isBlockage } from '@/lib/failure/network';
 import { describeFailure } from '@/locales/failures';
 import { showFailure } from '@/store/overlays';
 import { useHomeCursorQuery, useRefreshMutation } from '@/store/refresh';
-import { Banner } from '../ui/Banner';
+import { RetryBanner } from '../ui/Banner';
 
 const hasOwnBanner = (failure: Failure) =>
   isBlockage(failure) || ['rateLimited', 'offline', 'signedOut'].includes(failure.kind);
@@ -18,11 +18,9 @@ function Reason({ failure }: { failure: Failure }) {
   // A feed that has never been fetched shows the failure in place of its posts.
   if (!useHomeCursorQuery(undefined).data?.fetched) return null;
   return (
-    <Banner
-      icon="alert-circle"
-      tint="warn"
+    <RetryBanner
       text={t('timeline.stale', { reason: describeFailure(failure) })}
-      action={{ label: t('common.retry'), onPress: retry }}
+      onRetry={retry}
       className="mx-3 mt-2"
     />
   );

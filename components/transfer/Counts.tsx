@@ -21,7 +21,7 @@ export function Counts({ group, tally }: { group: keyof typeof GROUPS; tally: Ta
       {counted.map((name) => (
         <View key={name} className="flex-row items-center gap-3 px-3 py-2.5">
           <Icon name={icon} tone={tone} />
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="shrink">
             {t(`transfer.counts.${name}`, { count: tally[name] ?? 0 })}
           </Text>
         </View>

@@ -23,11 +23,11 @@ export function Banner({ icon, text, tint = 'accent', action, className = '' }: 
       className={`flex-row items-center gap-2.5 rounded-control px-3.5 ${TINTS[tint]} ${className}`}
     >
       <Icon name={icon} size={16} tone={tint} />
-      <Text variant="label" tone={tint} className="flex-1 py-2">
+      <Text variant="label" tone={tint} className="shrink py-2">
         {text}
       </Text>
       {action && (
-        <Tap {...action} className="min-h-11 min-w-11 max-w-[45%] justify-center">
+        <Tap {...action} className="ms-auto min-h-11 min-w-11 max-w-[45%] justify-center">
           <Text variant="overline" tone={tint} className="text-center">
             {action.label}
           </Text>

@@ -39,7 +39,7 @@ export function ToastHost() {
               style={SHADOWS.floating}
             >
               <Icon name={toast.icon ?? 'checkmark-circle'} tone="onInverse" />
-              <Text variant="label" tone="onInverse" className="flex-1 py-3">
+              <Text variant="label" tone="onInverse" className="shrink py-3">
                 {toast.text}
               </Text>
               {action && (
@@ -49,7 +49,7 @@ export function ToastHost() {
                     overlays.toast.set(null);
                     action.onPress();
                   }}
-                  className="min-h-11 min-w-11 max-w-[40%] justify-center"
+                  className="ms-auto min-h-11 min-w-11 max-w-[40%] justify-center"
                 >
                   <Text variant="button" tone="onInverse" className="text-center underline">
                     {action.label}

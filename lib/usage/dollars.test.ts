@@ -1,4 +1,4 @@
-import { readBudget } from './dollars';
+import { formatDollars, readBudget } from './dollars';
 
 test.each([
   ['3', 3],
@@ -15,3 +15,13 @@ test.each([
   ['€3', 'notAmount'],
   ['$', 'notAmount'],
 ])('%j reads as %j', (typed, amount) => expect(readBudget(typed)).toBe(amount));
+
+test.each(['ar-MA', 'he'])('an amount in %s does not set the direction of its sentence', (tag) => {
+  const { NumberFormat } = Intl;
+  const device = jest
+    .spyOn(Intl, 'NumberFormat')
+    .mockImplementation((_, options) => new NumberFormat(tag, options));
+  const amount = formatDollars(3);
+  device.mockRestore();
+  expect(amount).toMatch(/^3[.,]00\s(US)?\$$/);
+});

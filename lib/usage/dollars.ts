@@ -6,7 +6,10 @@ export const formatDollars = (amount: number, digits = 2) =>
     style: 'currency',
     currency: 'USD',
     maximumFractionDigits: digits,
-  }).format(amount);
+  })
+    .format(amount)
+    // An Arabic or Hebrew amount opens with a mark that would turn its whole sentence around.
+    .replace(/\u200f/g, '');
 
 /** Reads an amount as people type it: `3`, `$1.50`, `2,5`, `.75`, `1,000`. */
 export function readBudget(typed: string): number | 'notAmount' | 'tooLarge' {

@@ -28,6 +28,15 @@ test('the inbox and its conversations', async ({ page, network, shoot }) => {
   await shoot('new');
 });
 
+test('a photo that fails to load', async ({ page, network, shoot }) => {
+  network.fail('messagePhoto', { status: 503 });
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await conversation(page, 'Odile').click();
+  await expect(page.getByText("This photo didn't load")).toBeVisible();
+  await shoot('photo-failed');
+});
+
 test('no message access', async ({ page, shoot }) => {
   await signIn(page, 'noMessages');
   await page.getByRole('tab', { name: 'Messages' }).click();

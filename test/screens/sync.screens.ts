@@ -22,6 +22,14 @@ test('status', async ({ page, shoot }) => {
   await shoot('failed');
 });
 
+test('a new device that cannot sync', async ({ page, shoot }) => {
+  await page.context().route('**/sync/pull*', (route) => route.fulfill({ status: 503 }));
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Collections' }).click();
+  await expect(page.getByText('has yet to arrive')).toBeVisible();
+  await shoot('not-arrived');
+});
+
 test('first sync', async ({ page, shoot }) => {
   // The second page never comes, which holds the first sync still.
   await page.context().route('**/sync/pull*', async (route) => {

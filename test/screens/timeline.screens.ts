@@ -28,6 +28,10 @@ test('a gap and new posts', async ({ page, network, shoot }) => {
   await expect(page.getByRole('button', { name: '100 new' })).toBeVisible();
   await scrollBy(page, -260);
   await shoot('gap');
+  network.fail('home', { status: 503 });
+  await page.reload();
+  await expect(page.getByText('Showing saved posts')).toBeVisible();
+  await shoot('stale');
 });
 
 test.describe('with nothing to read', () => {
