@@ -1,16 +1,16 @@
 import { isSameMonth } from 'date-fns/isSameMonth';
-import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DiaryFilter, ListedEntry } from '@/lib/diary/types';
 import { formatTime } from '@/locales/format';
-import { useDiaryInfiniteQuery } from '@/store/diary';
 import { Banner } from '../ui/Banner';
 import { List } from '../ui/List';
 import type { ListHandle } from '../ui/List/types';
 import { ErrorState, Loading } from '../ui/Loaded';
 import { SectionTitle } from '../ui/Section';
 import { EntryCard } from './EntryCard';
+import { useEntries } from './useEntries';
 
 interface Props {
   filter: DiaryFilter;
@@ -23,19 +23,23 @@ interface Props {
 /** Entries, read from the database a page at a time. */
 export function EntryList({ filter, query = '', header, empty, renderFooter }: Props) {
   const { t } = useTranslation();
-  // `data` keeps the last results until the next arrive, so typing never blanks the list.
-  const { data, error, refetch, hasNextPage, fetchNextPage } = useDiaryInfiniteQuery({
-    filter,
-    query,
-  });
   const list = useRef<ListHandle>(null);
   const view = JSON.stringify([filter, query]);
   useEffect(() => list.current?.scrollToStart(), [view]);
 
-  if (error) return <ErrorState error={error} onRetry={refetch} />;
-  if (!data) return <Loading />;
+  // At the top, new entries show as they come. Further down, they must not move what is being read.
+  const [place, setPlace] = useState<{ view: string; postIds: string[] } | null>(null);
+  if (place && place.view !== view) setPlace(null);
+  function notePlace() {
+    const postIds = list.current?.rowsInView().map(({ key }) => key) ?? [];
+    setPlace(list.current?.isScrolled() ? { view, postIds } : null);
+  }
+  const { pages, error, refetch, loadMore } = useEntries({ filter, query }, place?.postIds ?? []);
 
-  const entries = data.pages.flatMap((page) => page.entries);
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!pages) return <Loading />;
+
+  const entries = pages.flatMap((page) => page.entries);
   const rows = entries.map((entry, index) => {
     const above = entries[index - 1];
     // A collection is in the order of its own additions, which months of archiving would not follow.
@@ -60,12 +64,14 @@ export function EntryList({ filter, query = '', header, empty, renderFooter }: P
           <EntryCard entry={entry} query={query} renderFooter={renderFooter} />
         </View>
       )}
-      onEndReached={() => hasNextPage && void fetchNextPage()}
+      holdsPlace={place !== null}
+      onRest={notePlace}
+      onEndReached={loadMore}
       onEndReachedThreshold={2}
       ListHeaderComponent={
         <>
           {header}
-          {data.pages[0]?.catchingUp && (
+          {pages[0]?.catchingUp && (
             <Banner icon="hourglass" text={t('diary.catchingUp')} className="mb-2" />
           )}
         </>

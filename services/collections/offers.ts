@@ -40,7 +40,7 @@ export const acceptOffers = (context: AccountContext, collectionId: string) =>
         const post = (await findPost(tx, versionId)) ?? entry?.postSnapshot;
         const [found] = post ? match(post) : [];
         if (!post || !found) continue;
-        if (!entry) entries.push(newEntry(context, post, 'gathered'));
+        if (!entry) entries.push({ ...newEntry(context, post, 'gathered'), archivedAt: at });
         else if (entry.deleted)
           entries.push({
             ...entry,

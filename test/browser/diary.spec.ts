@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { card, expect, goOffline, goOnline, signIn, swipe, test } from '../support/browser';
 import { addNote, addPhoto, button, openDiary } from '../support/browser/diary';
+import { press, scrollTo, topOf } from '../support/browser/feed';
 import { photosMadeWith } from '../support/photos';
 
 const EMPTY = 'Swipe right on any post to keep it here.';
@@ -182,4 +183,40 @@ test('Case (Images): a 12 MB photo stored on its side is kept upright at 1536 ×
   await startEntry(page, network);
   await addPhoto(page, photo);
   expect(await sizeOf(page.getByAltText('Your photo'))).toEqual([1536, 2048]);
+});
+
+test('gathered entries show at the top, but never move the one being read further down', async ({
+  page,
+  network,
+}) => {
+  let total = 0;
+  const post = (count) => network.addPosts(count, () => ({ text: `Firing ${++total}.` }));
+  async function gather(count) {
+    await goOffline(page);
+    await expect(page.getByText('Offline', { exact: true }).last()).toBeAttached();
+    post(count);
+    await goOnline(page);
+    await expect(page.getByText(`${total} entries`)).toBeVisible();
+  }
+  post(40);
+  await signIn(page);
+  await expect(card(page).first()).toBeVisible();
+  await press(page, 'Collections', 'tab');
+  await press(page, 'New collection');
+  await page.getByRole('textbox', { name: 'Name', exact: true }).fill('Firings');
+  await page.getByRole('textbox', { name: 'Add term' }).fill('firing');
+  await press(page, 'Save');
+  await expect(button(page, 'Pause')).toBeVisible();
+  await page.goto('/diary');
+  await expect(card(page, 'Firing 40.')).toBeVisible();
+  await gather(5);
+  await expect(card(page, 'Firing 45.')).toBeInViewport();
+
+  await scrollTo(page, 'Firing 30.', 300);
+  const length = () => page.locator('.list:visible').evaluate((list) => list.scrollHeight);
+  // More than the pages that are loaded can hold.
+  const before = await length();
+  await gather(100);
+  await expect.poll(length).toBeGreaterThan(before * 2);
+  await expect.poll(() => topOf(page, 'Firing 30.')).toBeCloseTo(300, -1);
 });
