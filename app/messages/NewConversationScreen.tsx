@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoAccess } from '@/components/messages/NoAccess';
+import { Recipients } from '@/components/messages/Recipients';
 import { Body } from '@/components/ui/Body';
 import { Button } from '@/components/ui/Button';
 import { Field } from '@/components/ui/Field';
@@ -49,6 +50,7 @@ function HandleForm({ handle }: { handle?: string }) {
         disabled={!typed.trim()}
         onPress={() => void start(typed)}
       />
+      <Recipients typed={typed} onChoose={(account) => void start(account)} />
     </Body>
   );
 }

@@ -2,10 +2,9 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '@/hooks/useAccount';
-import { failureOf } from '@/lib/failure';
 import { pictureUrl } from '@/lib/post/pictures';
 import type { Media } from '@/lib/post/types';
-import { describeFailure } from '@/locales/failures';
+import { describeFailure, isOffline } from '@/locales/failures';
 import { useMessagePhotoQuery } from '@/store/messages';
 import { viewMedia } from '@/store/overlays';
 import { Button } from '../ui/Button';
@@ -22,7 +21,7 @@ export function Attachment({ media }: { media: Media }) {
   const { t } = useTranslation();
   const { alt, kind } = media;
   const { currentData: url, error, isFetching, refetch } = useMessagePhotoQuery(media.url);
-  const reconnected = useOnline() && error !== undefined && failureOf(error).kind === 'offline';
+  const reconnected = useOnline() && isOffline(error);
   useEffect(() => {
     if (reconnected) void refetch();
   }, [reconnected, refetch]);

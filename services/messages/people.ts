@@ -19,12 +19,17 @@ export async function nameParticipants(context: AccountContext, options?: CallOp
   }
 }
 
-/** Returns the id of the conversation with an account. It is listed once it has a message. */
-export async function conversationWith(context: AccountContext, typed: string): Promise<string> {
-  const handle = parseHandle(typed);
+/** Handles change hands, so a stored one is never trusted with a private message. */
+function lookUp(context: AccountContext, who: string | Author) {
+  if (typeof who !== 'string') return fetchUser(context, who.id);
+  const handle = parseHandle(who);
   if (!handle) throw new FailureError({ kind: 'invalidHandle' });
-  // Handles change hands, so a stored one is never trusted with a private message.
-  const profile = await fetchUserByHandle(context, handle);
+  return fetchUserByHandle(context, handle);
+}
+
+/** The id of the conversation with a typed or chosen account. It is listed once it has a message. */
+export async function conversationWith(context: AccountContext, who: string | Author) {
+  const profile = await lookUp(context, who);
   if (profile.acceptsMessages === false) throw new FailureError({ kind: 'inboxClosed' });
   await context.db.write((tx) => putCorrespondents(tx, [profile]));
   return conversationBetween(context.user.id, profile.id);
