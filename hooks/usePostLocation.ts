@@ -9,12 +9,18 @@ import { useRun } from './useRun';
 
 export type LocationStatus = 'idle' | 'finding' | 'denied' | 'unavailable';
 
+interface Nearby {
+  point: Coordinates;
+  places: Place[];
+  error: unknown;
+}
+
 /** The location toggle. Coordinates live in this one draft, and only while it is on. */
 export function usePostLocation(editor: Editor) {
   const { t } = useTranslation();
   const run = useRun();
   const [status, setStatus] = useState<LocationStatus>('idle');
-  const [nearby, setNearby] = useState<{ point: Coordinates; places: Place[] } | null>(null);
+  const [nearby, setNearby] = useState<Nearby | null>(null);
   // A search that was switched off, or outlived its screen, must change nothing.
   const currentSearch = useRef<object | null>(null);
   useEffect(() => () => void (currentSearch.current = null), []);
@@ -27,10 +33,13 @@ export function usePostLocation(editor: Editor) {
     if (currentSearch.current !== search) return;
     if (typeof point === 'string') return setStatus(point);
 
-    const places = await run(composeApi.endpoints.findPlaces, point).catch(() => []);
+    const { places, error } = await run(composeApi.endpoints.findPlaces, point).then(
+      (found) => ({ places: found, error: undefined }),
+      (reason: unknown) => ({ places: [], error: reason }),
+    );
     if (currentSearch.current !== search) return;
     editor.change({ location: { ...point, place: places[0] ?? null } });
-    setNearby({ point, places });
+    setNearby({ point, places, error });
     setStatus('idle');
   }
 
@@ -41,7 +50,7 @@ export function usePostLocation(editor: Editor) {
     setStatus('idle');
   }
 
-  const choosePlace = ({ point, places }: NonNullable<typeof nearby>) =>
+  const choosePlace = ({ point, places }: Nearby) =>
     showMenu({
       title: t('compose.location.choose'),
       message: t('compose.location.chooseHint'),
@@ -54,6 +63,8 @@ export function usePostLocation(editor: Editor) {
 
   return {
     status,
+    /** Why places could not be looked up. */
+    error: nearby?.error,
     toggle: (on: boolean) => (on ? void turnOn() : turnOff()),
     choosePlace: nearby && nearby.places.length > 1 ? () => choosePlace(nearby) : undefined,
   };

@@ -30,7 +30,7 @@ export function Composer({ initial }: { initial: DraftContent }) {
     MOST_PHOTOS,
   );
   const { post, discard, busy, failed } = usePosting(editor, initial);
-  const { status, toggle, choosePlace } = usePostLocation(editor);
+  const { status, error, toggle, choosePlace } = usePostLocation(editor);
   const { text, photos, location, replyToId } = content;
   // A browser would put the caret before a reopened draft's text.
   const [caret, setCaret] = useState<{ start: number } | undefined>({ start: text.length });
@@ -82,6 +82,7 @@ export function Composer({ initial }: { initial: DraftContent }) {
         <View className="w-full max-w-2xl self-center px-3.5 pb-2">
           <LocationNote
             status={status}
+            error={error}
             location={location}
             onPress={busy ? undefined : choosePlace}
           />

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { LocationStatus } from '@/hooks/usePostLocation';
 import type { DraftContent } from '@/lib/compose/types';
+import { describeFailure } from '@/locales/failures';
 import { Banner } from '../ui/Banner';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -37,12 +38,13 @@ export function LocationToggle({ value, disabled, onChange }: ToggleProps) {
 
 interface NoteProps {
   status: LocationStatus;
+  error: unknown;
   location: DraftContent['location'];
   onPress?: () => void;
 }
 
 /** Shows exactly what will be attached, or why nothing will. */
-export function LocationNote({ status, location, onPress }: NoteProps) {
+export function LocationNote({ status, error, location, onPress }: NoteProps) {
   const { t } = useTranslation();
   if (location?.place)
     return (
@@ -56,7 +58,11 @@ export function LocationNote({ status, location, onPress }: NoteProps) {
     <Banner
       icon="location-outline"
       tint={note === 'finding' ? 'muted' : 'warn'}
-      text={t(`compose.location.${note}`)}
+      text={
+        error
+          ? t('compose.location.failed', { reason: describeFailure(error) })
+          : t(`compose.location.${note}`)
+      }
     />
   );
 }

@@ -34,6 +34,15 @@ test('Acceptance 9: denied, the location toggle reverts and says "Location off"'
   expect(gps.readings).toBe(0);
 });
 
+test('a search for places that fails gives its reason, and the post says that it went without', async () => {
+  const app = await openCompose('By the river');
+  app.network.fail('search', { status: 503 });
+  fireEvent.press(toggle());
+  await screen.findByText(/Places couldn't be looked up.* X is having trouble/);
+  await press('Post');
+  expect(await screen.findByText('Posted without location')).toBeOnTheScreen();
+});
+
 test('coordinates leave the draft with the toggle, and a photo is posted', async () => {
   const app = await openCompose('By the river');
   app.network.addPost({ place: app.network.addPlace({ name: 'Westminster', ...gps.coords }) });
@@ -60,13 +69,13 @@ test('a reply outlasts a relaunch, queues offline and goes out on reconnecting',
   await type('Well said');
   await waitFor(async () => expect(await draftsOf(app)).toHaveLength(1));
 
-  await goOffline();
+  goOffline();
   await app.relaunch();
   await swipe(id, 'left');
   await screen.findByDisplayValue('Well said');
   await press('Post');
   await screen.findByText('1 post is waiting to be sent');
-  await goOnline();
+  goOnline();
   await waitFor(() =>
     expect(app.network.postsBy()[0]).toMatchObject({ typed: 'Well said', replyTo: { id } }),
   );
