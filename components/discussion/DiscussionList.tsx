@@ -10,6 +10,7 @@ import { Segments } from '../ui/Segments';
 import { DiscussionEnd } from './DiscussionEnd';
 import { FocusedPost } from './FocusedPost';
 import { Linked, ReplyRow, ThreadStart } from './ThreadRows';
+import { useRevealMore } from './useRevealMore';
 
 const TABS = ['thread', 'reactions'] as const;
 
@@ -59,8 +60,14 @@ export function DiscussionList({ discussion, state }: Props) {
   const { height } = useWindowDimensions();
   const rows = rowsOf(discussion, state.tab);
   const [opensAt] = useState(() => rows.findIndex((row) => row.type === 'focus'));
+  const { list, expectMore } = useRevealMore(rows, state.tab);
+  function loadMore() {
+    expectMore();
+    return state.loadMore();
+  }
   return (
     <List
+      ref={list}
       data={rows}
       extraData={state}
       keyExtractor={(row) => row.key}
@@ -71,7 +78,7 @@ export function DiscussionList({ discussion, state }: Props) {
       onRefresh={state.refresh}
       renderItem={({ item }) => (
         <View className="w-full max-w-2xl self-center">
-          <RowContent row={item} discussion={discussion} state={state} />
+          <RowContent row={item} discussion={discussion} state={{ ...state, loadMore }} />
         </View>
       )}
     />

@@ -1,4 +1,5 @@
 import { button, card, expect, goOffline, signIn, test } from '../support/browser';
+import { scrollBy } from '../support/browser/feed';
 
 const DAY = 86_400_000;
 const opened = (page) => page.getByTestId('opened-post').filter({ visible: true });
@@ -190,4 +191,23 @@ test('a video plays, or says that it cannot', async ({ page, network }) => {
   await expect
     .poll(() => page.locator('video').evaluate((video) => video.currentTime))
     .toBeGreaterThan(0);
+});
+
+test('earlier replies, which land above those already read, are brought into view', async ({
+  page,
+  network,
+}) => {
+  const root = network.addPost({ text: 'Which glaze?' });
+  const author = network.addUser({ handle: 'far', followed: false });
+  network.addPosts(45, (n) => ({ author, text: `Answer ${n}.`, replyTo: root }));
+  await signIn(page);
+  await page.goto(`/post/${root.id}`);
+  await expect(card(page, 'Answer 21.')).toBeVisible();
+  const earlier = page.getByRole('button', { name: 'Show earlier replies' });
+  await expect(async () => {
+    await scrollBy(page, 2000);
+    await expect(earlier).toBeInViewport({ timeout: 200 });
+  }).toPass();
+  await earlier.click();
+  await expect(card(page, 'Answer 1.')).toBeInViewport();
 });
