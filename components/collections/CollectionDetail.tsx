@@ -20,7 +20,7 @@ export function CollectionDetail({
 }) {
   const { t } = useTranslation();
   const go = useGo();
-  const { removePost, showOptions, deleting } = useCollectionActions(collection);
+  const { removePost, showOptions, busy } = useCollectionActions(collection);
   const { id, name, type, posts, offered } = collection;
   const openDiary = { label: t('collections.detail.empty.openDiary'), onPress: () => go('Diary') };
   return (
@@ -38,7 +38,7 @@ export function CollectionDetail({
           <IconButton
             icon="ellipsis-horizontal"
             label={t('common.more')}
-            busy={deleting}
+            busy={busy}
             onPress={showOptions}
           />
         </>

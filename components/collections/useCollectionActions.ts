@@ -8,13 +8,15 @@ import {
   useRestoreToCollectionMutation,
 } from '@/store/collections';
 import { showFailure, showMenu, showToast, type Menu } from '@/store/overlays';
+import { useRefreshMutation } from '@/store/refresh';
 
-export function useCollectionActions({ id, name, terms }: Collection) {
+export function useCollectionActions({ id, name, terms, type, state }: Collection) {
   const { t } = useTranslation();
   const go = useGo();
   const [deleteCollection, { isLoading: deleting }] = useDeleteCollectionMutation();
   const [remove] = useRemoveFromCollectionMutation();
   const [restore] = useRestoreToCollectionMutation();
+  const [refresh, { isLoading: refreshing }] = useRefreshMutation();
 
   async function removePost(postId: string) {
     const membership = { collectionId: id, postId };
@@ -48,10 +50,17 @@ export function useCollectionActions({ id, name, terms }: Collection) {
       items: (terms.length > 0 || isImported(id) ? [false, true] : [false]).map(deletion),
     });
 
+  const refreshItem: Menu['items'][number] = {
+    icon: 'refresh',
+    label: t('common.refresh'),
+    onPress: () => void refresh(undefined).unwrap().catch(showFailure),
+  };
+
   const showOptions = () =>
     showMenu({
       title: name,
       items: [
+        ...(type === 'smart' && state === 'active' ? [refreshItem] : []),
         {
           icon: 'share-outline',
           label: t('collections.detail.export'),
@@ -61,5 +70,5 @@ export function useCollectionActions({ id, name, terms }: Collection) {
       ],
     });
 
-  return { removePost, showOptions, deleting };
+  return { removePost, showOptions, busy: deleting || refreshing };
 }

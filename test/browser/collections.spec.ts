@@ -59,6 +59,11 @@ test('Acceptance 5: in all mode a post with only one of the terms is not added',
   await button(page, 'Refresh').click();
   await page.getByRole('button', { name: /Cafés.*1 post/ }).click();
   await expect(page.getByRole('article')).toHaveText([/Paris’s best coffee/]);
+
+  network.addPosts(2, (n) => ({ text: n === 1 ? 'More coffee' : 'More coffee in Paris' }));
+  await button(page, 'More options').click();
+  await button(page, 'Refresh').click();
+  await expect(page.getByRole('article')).toHaveText([/More coffee in Paris/, /best coffee/]);
 });
 
 test('a hashtag becomes a collection, and its post can start a manual one', async ({
