@@ -87,8 +87,16 @@ textarea {
   scrollbar-color: var(--rule) transparent;
 }
 
+/* Out of its frame, so that the frame's colour still shows. */
+img[data-loading] {
+  object-position: -100000px;
+}
+
+/* Taken out of the flow, so that a change to a row lays out nothing around the list. */
 .list {
-  flex: 1;
+  position: absolute;
+  inset: 0;
+  contain: strict;
   overflow: hidden auto;
   overflow-anchor: none;
 }

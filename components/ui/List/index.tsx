@@ -1,8 +1,9 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useImperativeHandle, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { Dimensions } from 'react-native';
 import { ESTIMATED_ROW, REST_MS, TOP_GUTTER, useGutters } from './layout';
 import type { ListHandle, ListProps } from './types';
+import { useHandle } from './useHandle';
 
 const GROW = { flexGrow: 1 };
 const FILL = { flex: 1 };
@@ -43,10 +44,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   const gutters = useGutters({ underMainButton, fromEnd });
   const list = useRef<LegendListRef>(null);
-  const { keyExtractor } = rest;
-  useImperativeHandle(ref, () => handleOf(list.current as LegendListRef, keyExtractor), [
-    keyExtractor,
-  ]);
+  useHandle(ref, () => handleOf(list.current as LegendListRef, rest.keyExtractor));
 
   // A rotation changes every row's height. The window reports it first, in time to pin the top row.
   useEffect(() => {

@@ -1,18 +1,13 @@
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useLayoutEffect, useRef, useState } from 'react';
 import '../web.css';
 import { TOP_GUTTER, useGutters } from './layout';
 import type { ListProps } from './types';
+import { useHandle } from './useHandle';
 import { createRecycler, putInOrder } from './web/recycler';
 import { Row } from './web/Row';
 import { useHeight } from './web/useHeight';
 import { useHeldRow } from './web/useHeldRow';
+import { useJumps } from './web/useJumps';
 import { useProgress } from './web/useProgress';
 import { rowsInView, useRows } from './web/useRows';
 
@@ -35,8 +30,14 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
   }
   const chooseHeld = useHeldRow(props, scrollToRow);
   const reportProgress = useProgress(props);
+  const place = target ?? (fromEnd ? 'end' : 'start');
+  const releaseIfMoved = useJumps(rows, headerHeight === undefined ? undefined : place, () => {
+    if (!opened.current) props.onRest?.();
+    opened.current = true;
+    moved.current();
+  });
 
-  useImperativeHandle(ref, () => ({
+  useHandle(ref, () => ({
     rowsInView: () => rowsInView(rows),
     isScrolled: () => Boolean(rows.scrollOffset),
     scrollToRow,
@@ -50,6 +51,7 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
     moved.current = () => {
       const shown = rowsInView(rows);
       chooseHeld(shown);
+      releaseIfMoved(shown);
       if (opened.current) reportProgress(rows, shown);
     };
     // Moving an element lays it out anew, so that waits for a rest unless the Tab key is in use.
@@ -58,50 +60,38 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
   });
   useEffect(() => moved.current(), [data]);
 
-  const arrive = useEffectEvent(() => {
-    if (!opened.current) props.onRest?.();
-    opened.current = true;
-    moved.current();
-  });
-  const measured = headerHeight !== undefined;
-  useLayoutEffect(() => {
-    if (!measured) return;
-    const onSettled = () => arrive();
-    if (target) rows.scrollToIndex(target.index, { align: 'start', onSettled });
-    else if (fromEnd) rows.scrollToEnd({ onSettled });
-    else rows.scrollToOffset(0, { onSettled });
-  }, [rows, measured, target, fromEnd]);
-
   return (
-    // An empty list has nothing else by which a keyboard could scroll it.
-    <div
-      ref={scroller}
-      tabIndex={data.length === 0 ? 0 : undefined}
-      className="box list"
-      style={useGutters(props)}
-    >
-      <div className={`box ${fromEnd ? 'mt-auto' : ''}`}>
-        <div ref={header} className="box list-row" style={{ paddingTop: TOP_GUTTER }}>
-          {props.ListHeaderComponent}
+    <div className="box flex-1">
+      <div
+        ref={scroller}
+        // An empty list has nothing else by which a keyboard could scroll it.
+        tabIndex={data.length === 0 ? 0 : undefined}
+        className="box list"
+        style={useGutters(props)}
+      >
+        <div className={`box ${fromEnd ? 'mt-auto' : ''}`}>
+          <div ref={header} className="box list-row" style={{ paddingTop: TOP_GUTTER }}>
+            {props.ListHeaderComponent}
+          </div>
+          <div ref={rows.containerRef} style={{ minHeight: headerHeight }}>
+            {seat(drawn).map(
+              (row, slot) =>
+                row && (
+                  <Row
+                    key={slot}
+                    rowKey={row.key}
+                    index={row.index}
+                    item={data[row.index] as Item}
+                    renderItem={renderItem}
+                    register={rows.measureElement}
+                  />
+                ),
+            )}
+          </div>
         </div>
-        <div ref={rows.containerRef} style={{ minHeight: headerHeight }}>
-          {seat(drawn).map(
-            (row, slot) =>
-              row && (
-                <Row
-                  key={slot}
-                  rowKey={row.key}
-                  index={row.index}
-                  item={data[row.index] as Item}
-                  renderItem={renderItem}
-                  register={rows.measureElement}
-                />
-              ),
-          )}
-        </div>
+        {data.length === 0 && props.ListEmptyComponent}
+        {props.ListFooterComponent}
       </div>
-      {data.length === 0 && props.ListEmptyComponent}
-      {props.ListFooterComponent}
     </div>
   );
 }

@@ -2,7 +2,7 @@ import { useEffectEvent, useLayoutEffect, useRef } from 'react';
 import type { ListHandle, ListProps } from '../types';
 import type { ShownRow } from './useRows';
 
-/** As the data changes, the virtualizer holds the top row still. This puts back any other. */
+/** As the data changes, the virtualizer holds the row at the top edge. This puts back any other. */
 export function useHeldRow<Item>(
   { data, holdsPlace }: ListProps<Item>,
   scrollToRow: ListHandle['scrollToRow'],
@@ -24,6 +24,6 @@ export function useHeldRow<Item>(
         ({ index }) => typeof holdsPlace !== 'function' || holdsPlace(data[index] as Item),
       );
     asked.current = key;
-    held.current = row === shown[0] ? undefined : row;
+    held.current = holdsPlace && row && row.top > 0 ? row : undefined;
   };
 }
