@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { FeedView } from '@/db/timeline/read';
 import { useAccount } from '@/hooks/useAccount';
 import { useReading } from '@/hooks/useFeed';
+import { useBottomInset } from '@/hooks/useLayout';
 import { useOnScreen, useOpenBeside } from '@/hooks/usePanes';
 import type { Observable } from '@/lib/observable';
 import type { TimelineFilter } from '@/lib/timeline/filter';
@@ -51,9 +52,8 @@ export function FeedList({
     openingOf(rows, reading.place(), openAtUnread ? unread.get() : new Set()),
   );
   const [loadOlder, older] = useLoadOlderMutation();
-  const cursor = useFeedKeys(list, rows, onScreen);
-  const openId = useOpenBeside('Post')?.id;
-  const selected = cursor ?? openId;
+  const selected = useFeedKeys(list, rows, useOpenBeside('Post')?.id, onScreen);
+  const bottom = useBottomInset() + 26;
   const recordPlace = usePlaceKeeping(reading, list);
   const readMarking = useReadMarking(reading, unread, onScreen);
 
@@ -108,6 +108,7 @@ export function FeedList({
     );
   }
 
+  const newPosts = <NewPostsPill feed={feed} oldestFirst={filter.oldestFirst} onJump={jumpTo} />;
   const end = (
     <FeedEnd
       hasOlder={hasOlder}
@@ -139,9 +140,18 @@ export function FeedList({
         {...refresh}
       />
       <View pointerEvents="box-none" className="absolute inset-x-3 top-2 items-center gap-2">
-        <NewPostsPill feed={feed} oldestFirst={filter.oldestFirst} onJump={jumpTo} />
+        {!filter.oldestFirst && newPosts}
         {feed === 'home' && <ContinuePill onJump={(id) => jumpTo(nearestRow(rows, id) ?? id)} />}
       </View>
+      {filter.oldestFirst && (
+        <View
+          pointerEvents="box-none"
+          className="absolute inset-x-24 items-center"
+          style={{ bottom }}
+        >
+          {newPosts}
+        </View>
+      )}
     </View>
   );
 }

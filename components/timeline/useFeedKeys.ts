@@ -11,11 +11,14 @@ import type { ListHandle } from '../ui/List/types';
 export function useFeedKeys(
   list: RefObject<ListHandle | null>,
   rows: readonly Row[],
+  opened: Row | undefined,
   enabled: boolean,
 ) {
   const context = useAccount();
   const actions = usePostActions();
-  const [cursor, setCursor] = useState<Row>();
+  // Opening a post beside the list takes the cursor to it.
+  const [moved, setMoved] = useState<{ to?: Row; from?: Row }>({});
+  const cursor = moved.from === opened ? moved.to : opened;
 
   /** Moves the cursor. One that was scrolled out of view starts again at the first post in it. */
   function move(step: number) {
@@ -25,7 +28,7 @@ export function useFeedKeys(
       cursor && visible.includes(cursor)
         ? (posts[posts.indexOf(cursor) + step] ?? cursor)
         : visible[0];
-    setCursor(next);
+    setMoved({ to: next, from: opened });
     if (next && step !== 0) list.current?.scrollToRow(next, 8);
     return next;
   }

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useCatchUp } from '@/hooks/useCatchUp';
 import type { Failure } from '@/lib/failure';
 import { isBlockage } from '@/lib/failure/network';
 import type { Feed } from '@/lib/timeline/rows';
@@ -10,6 +11,7 @@ export function useFeedRefresh(feed: Feed) {
   const home = useRefreshMutation();
   const mentions = useRefreshMentionsMutation();
   const [run, { isLoading, error }] = feed === 'home' ? home : mentions;
+  const catchUp = useCatchUp();
   const [pulled, setPulled] = useState(false);
 
   async function press() {
@@ -19,7 +21,7 @@ export function useFeedRefresh(feed: Feed) {
   }
 
   return {
-    busy: isLoading,
+    busy: isLoading || (feed === 'home' && catchUp.busy),
     error,
     press,
     quietly: () => void run(undefined),

@@ -136,9 +136,11 @@ test('Case (Timeline): a gap survives a restart and a 429, and fills on a tap', 
   await expect(page.getByText(/Feed paused until/).first()).toBeVisible();
   lift();
   await expect(page.getByText(/Feed paused until/)).toHaveCount(0);
+  const top = await topOf(page, 'Post 50.');
   await press(page, 'Load missing posts');
   // The reader came up from post 50, so the posts that follow it are what they see next.
   await expect.poll(async () => (await numbersInView(page)).join()).toContain('201,50,49');
+  await expectAt(page, 'Post 50.', top);
 });
 
 test('scrolling to the end loads older posts, until the network has none', async ({
