@@ -21,7 +21,8 @@ export function OpenedAccount({ context, store }: { context: AccountContext; sto
   useLayoutEffect(() => followDatabase(store, context.db), [store, context]);
   // What one account left open must not show to the next.
   useEffect(
-    () => () => [overlays.viewer, overlays.menu].forEach((overlay) => overlay.set(null)),
+    () => () =>
+      [overlays.viewer, overlays.menu, overlays.toast].forEach((overlay) => overlay.set(null)),
     [],
   );
   useEffect(() => {
