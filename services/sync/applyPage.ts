@@ -8,7 +8,7 @@ import { acknowledge, readVersions } from '@/db/sync/versions';
 import type { Writer } from '@/lib/records';
 import { isNewer, type Page } from '@/protocol/sync';
 
-interface ReadPage extends Omit<Page, 'records'> {
+export interface ReadPage extends Omit<Page, 'records'> {
   records: LocalRecord[];
   /** This device has never had one before. */
   first: boolean;
