@@ -21,7 +21,15 @@ export function useDraftEditor(initial: DraftContent, mostPhotos: number) {
   const run = useRun();
   const { pick, picking } = usePhotoPicker();
   const [editor] = useState(() =>
-    createEditor(initial, (content) => run(saveDraft, content).catch(showFailure)),
+    createEditor(initial, (content) =>
+      run(saveDraft, content).then(
+        () => true,
+        (error: unknown) => {
+          showFailure(error);
+          return false;
+        },
+      ),
+    ),
   );
   const content = useObservable(editor.content);
   const room = mostPhotos - content.photos.length;

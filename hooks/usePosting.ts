@@ -46,7 +46,9 @@ export function usePosting(editor: Editor, initial: DraftContent) {
   const onLeave = useEffectEvent(() => {
     const content = editor.content.get();
     if (finished.current || posting || isBlank(content) || content === initial) return;
-    showToast({ text: t('compose.saved'), icon: 'document-text' });
+    void editor
+      .stored()
+      .then((kept) => kept && showToast({ text: t('compose.saved'), icon: 'document-text' }));
   });
   useEffect(() => () => onLeave(), []);
 
