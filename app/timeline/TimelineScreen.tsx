@@ -5,6 +5,7 @@ import { OutboxBanner } from '@/components/compose/OutboxBanner';
 import { FeedPane } from '@/components/timeline/FeedPane';
 import { FilterBar } from '@/components/timeline/FilterBar';
 import { FiltersSheet } from '@/components/timeline/FiltersSheet';
+import { StaleBanner } from '@/components/timeline/StaleBanner';
 import { useFeedRefresh } from '@/components/timeline/useFeedRefresh';
 import { IconButton } from '@/components/ui/IconButton';
 import { MainButton } from '@/components/ui/MainButton';
@@ -61,6 +62,7 @@ export default function TimelineScreen() {
       }
     >
       <LimitBanner />
+      <StaleBanner />
       <OutboxBanner />
       <View className="flex-row items-center gap-2 px-3 pt-2.5">
         <Segments

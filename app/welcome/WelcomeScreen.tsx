@@ -7,7 +7,7 @@ import { Card } from '@/components/ui/Card';
 import { Mark } from '@/components/ui/Mark';
 import { Row } from '@/components/ui/Row';
 import { Text } from '@/components/ui/Text';
-import { useWide } from '@/hooks/useLayout';
+import { useRoomy, useWide } from '@/hooks/useLayout';
 
 const PROMISES = [
   { name: 'diary', icon: 'book', tint: 'accent' },
@@ -20,6 +20,7 @@ export default function WelcomeScreen({ onOpenDiary }: { onOpenDiary?: () => voi
   const { t } = useTranslation();
   const { top, bottom } = useSafeAreaInsets();
   const wide = useWide();
+  const roomy = useRoomy();
 
   const promises = (
     <View className="-mx-2.5">
@@ -61,11 +62,11 @@ export default function WelcomeScreen({ onOpenDiary }: { onOpenDiary?: () => voi
             <Text variant="display" maxFontSizeMultiplier={1.3}>
               {t('session.welcome.headline')}
             </Text>
-            <Keepsake />
+            {roomy && <Keepsake />}
           </View>
           {wide ? (
             <Card className="flex-1 gap-6 p-7">
-              {promises}
+              {(roomy || !onOpenDiary) && promises}
               <SignInPanel onOpenDiary={onOpenDiary} />
             </Card>
           ) : (

@@ -20,7 +20,7 @@ export function PostLinks({ post }: { post: Post }) {
       className="flex-row flex-wrap items-center justify-end gap-2 rounded-panel bg-page p-1.5 ps-4"
     >
       <Icon name="link" size={18} />
-      <Text variant="label" tone="muted" numberOfLines={2} className="min-w-20 flex-1">
+      <Text variant="label" tone="muted" numberOfLines={2} className="min-w-32 flex-1">
         {readableLink(url)}
       </Text>
       <Button

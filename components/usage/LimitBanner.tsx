@@ -1,5 +1,4 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { StaleBanner } from '@/components/timeline/StaleBanner';
 import { Banner } from '@/components/ui/Banner';
 import { useAccount } from '@/hooks/useAccount';
 import { HOME_ENDPOINT, NO_LIMITS } from '@/lib/usage/limits';
@@ -34,7 +33,7 @@ export function LimitBanner() {
   const { data: limits = NO_LIMITS } = useLimitsQuery();
   const until = Math.max(limits.pausedUntil, limits.heldUntil[HOME_ENDPOINT] ?? 0);
   const paused = useIsBefore(until);
-  if (!paused && !limits.blockage) return <StaleBanner />;
+  if (!paused && !limits.blockage) return null;
   return (
     <Banner
       icon={limits.blockage ? 'card' : 'pause-circle'}
