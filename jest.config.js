@@ -88,6 +88,8 @@ function onPhone(platform) {
 
 module.exports = {
   testTimeout: 60_000,
+  // A worker grows with each file, and a large one takes longer to exit than the 500 ms that Jest allows.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     onNode('node', {
       testMatch: ['<rootDir>/**/*.test.ts'],

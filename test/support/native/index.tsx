@@ -80,8 +80,8 @@ export async function renderApp(options) {
 export const press = async (name, role = 'button') =>
   fireEvent.press((await screen.findAllByRole(role, { name })).at(-1));
 
-export const goOffline = () => act(() => radio.turn(false));
-export const goOnline = () => act(() => radio.turn(true));
+export const goOffline = () => radio.turn(false);
+export const goOnline = () => radio.turn(true);
 
 /** Drags the card of the post with this id past the threshold, and lets go. */
 export async function swipe(postId, direction) {
