@@ -1,3 +1,5 @@
+import { ignoreFailure } from '@/lib/quietly';
+
 export type SqlValue = string | number | null | Uint8Array;
 
 /** All that the database needs of SQLite. Rows come back as arrays of column values. */
@@ -15,7 +17,7 @@ export async function inTransaction<T>(connection: Connection, work: () => Promi
     return result;
   } catch (error) {
     // On a full disk SQLite has rolled back already, and refuses to do so twice.
-    await connection.exec('ROLLBACK').catch(() => {});
+    await ignoreFailure(connection.exec('ROLLBACK'));
     throw error;
   }
 }

@@ -1,5 +1,6 @@
 import type { Topic } from '@/db/changes';
 import type { Reader } from '@/db/database';
+import { ignoreFailure } from '@/lib/quietly';
 import { perAccount, type AccountContext } from '@/services/context';
 
 export interface Lookup<T> {
@@ -52,7 +53,7 @@ export function lookup<T>(
           ids.forEach((id) => remember(id, found.get(id) ?? null));
         });
         // A row that failed to load stays unloaded, and asks again when it next comes into view.
-        waiting = { ids, done: done.catch(() => {}) };
+        waiting = { ids, done: ignoreFailure(done) };
       }
       for (const id of wanted) waiting.ids.add(id);
       return waiting.done;

@@ -1,10 +1,10 @@
 import { and, eq, isNotNull, isNull, lte, not, sql } from 'drizzle-orm';
-import { DAY } from '@/lib/time';
+import { DAY, SECOND } from '@/lib/time';
 import { isAmong } from '../bulk';
 import type { Reader, Transaction } from '../database';
 import { images } from '../schema/diary';
 
-const FIRST_RETRY_MS = 10_000;
+const FIRST_RETRY_MS = 10 * SECOND;
 const LONGEST_RETRY_MS = DAY;
 
 const inState = (stored: boolean, uploaded: boolean) =>

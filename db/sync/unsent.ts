@@ -1,11 +1,12 @@
 import { and, between, eq, not, notExists, sql } from 'drizzle-orm';
+import { MINUTE } from '@/lib/time';
 import { isAmong } from '../bulk';
 import type { Reader } from '../database';
 import { annotations, entries, images } from '../schema/diary';
 import { isUnsent, KINDS, TABLES, type Kind, type LocalRecord } from './tables';
 
 /** A hold that ends later than this was set before the clock was turned back. */
-const LONGEST_HOLD_MS = 60_000;
+const LONGEST_HOLD_MS = MINUTE;
 
 const isHeld = (now: number) =>
   between(sql`coalesce(${entries.heldUntil}, 0)`, now + 1, now + LONGEST_HOLD_MS);

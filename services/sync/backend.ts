@@ -1,6 +1,6 @@
 import type * as z from 'zod/mini';
 import { FailureError, type Failure } from '@/lib/failure';
-import { HOUR, MINUTE } from '@/lib/time';
+import { HOUR, MINUTE, SECOND } from '@/lib/time';
 import { errorReply } from '@/protocol/errors';
 import { ROUTES } from '@/protocol/routes';
 import { IMAGE_TYPE, pageSchema, pushReplySchema, type Push, type Refusal } from '@/protocol/sync';
@@ -39,7 +39,7 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
   function expectSuccess({ ok, status, headers }: Reply) {
     if (ok) return;
     if (status !== 429) throw new FailureError({ kind: 'syncServerError', status });
-    const pause = Number(headers.get('retry-after')) * 1000 || DEFAULT_PAUSE_MS;
+    const pause = Number(headers.get('retry-after')) * SECOND || DEFAULT_PAUSE_MS;
     const until = context.now() + Math.min(pause, LONGEST_PAUSE_MS);
     throw new FailureError({ kind: 'syncPaused', until });
   }

@@ -1,8 +1,9 @@
 import { readOwnPlace, writeOwnPlace } from '@/db/sync/places';
 import { readingPlace } from '@/db/timeline/place';
+import { MINUTE } from '@/lib/time';
 import type { AccountContext } from '../context';
 
-const ROUTINE_INTERVAL_MS = 120_000;
+const ROUTINE_INTERVAL_MS = 2 * MINUTE;
 
 /** Queues the reading position if it is on another post. Steady reading costs few pushes. */
 export async function queuePlace(context: AccountContext, routine: boolean) {

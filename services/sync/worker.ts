@@ -1,13 +1,13 @@
 import { heldEntries } from '@/db/sync/unsent';
 import { failureOf } from '@/lib/failure';
-import { MINUTE } from '@/lib/time';
+import { MINUTE, SECOND } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { createAlarm, onCommit, onTurn, onWake } from '../triggers';
 
 /** Lets a burst of changes share one push, and the first screen load before the engine does. */
-const SOON_MS = 1000;
-const POLL_MS = 20_000;
-const FIRST_RETRY_MS = 4000;
+const SOON_MS = SECOND;
+const POLL_MS = 20 * SECOND;
+const FIRST_RETRY_MS = 4 * SECOND;
 const LONGEST_RETRY_MS = 5 * MINUTE;
 
 /** Spread at random, so that devices do not all return together to a server that was down. */
