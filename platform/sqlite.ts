@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteStatement } from 'expo-sqlite';
 import type { Connection, SqlValue } from '@/db/connection';
+import { ignoreFailure } from '@/lib/quietly';
 import { TUNING } from './sqliteTuning';
 
 const MOST_PREPARED = 100;
@@ -14,7 +15,7 @@ export async function openConnection(name: string): Promise<Connection> {
     const statement = prepared.get(sql);
     prepared.delete(sql);
     // Finalizing repeats a failed statement's error in words that hide the cause.
-    await statement?.finalizeAsync().catch(() => {});
+    if (statement) await ignoreFailure(statement.finalizeAsync());
   }
 
   return {
@@ -40,4 +41,8 @@ export async function openConnection(name: string): Promise<Connection> {
   };
 }
 
-export const deleteDatabase = (name: string) => deleteDatabaseAsync(name);
+export async function deleteDatabase(name: string) {
+  await deleteDatabaseAsync(name);
+  // Expo removes only the named file. Closing on a full disk leaves the log, with the latest notes.
+  for (const suffix of ['-wal', '-shm']) await ignoreFailure(deleteDatabaseAsync(name + suffix));
+}

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { appendFileSync, mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { onKill, ownedByApp } from '../appProcess';
@@ -8,6 +8,11 @@ let folder;
 
 /** The connections that the app has open, by name. */
 export const openDatabases = new Map();
+
+export const databaseFiles = () => readdirSync(folder);
+
+/** As SQLite does when it closes on a full disk. */
+export const leaveLog = (name) => appendFileSync(path.join(folder, `${name}-wal`), '');
 
 beforeEach(() => void (folder = mkdtempSync(path.join(tmpdir(), 'tuckbird-phone-'))));
 afterEach(() => rmSync(folder, { recursive: true }));
@@ -55,6 +60,4 @@ export async function deleteDatabaseAsync(name) {
     throw new Error(`Unable to delete database '${name}' that is currently open.`);
   }
   rmSync(path.join(folder, name));
-  // SQLite removes these on closing, but libsql only once its statements are garbage-collected.
-  for (const suffix of ['-wal', '-shm']) rmSync(path.join(folder, name + suffix), { force: true });
 }
