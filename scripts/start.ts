@@ -1,9 +1,9 @@
-import { existsSync } from 'node:fs';
 import { pathToFileURL } from 'node:url';
+import { loadEnvFile } from '@/server/envFile';
 import { isConfigured } from './configured';
 import { run } from './run';
 
-if (existsSync('.env')) process.loadEnvFile();
+loadEnvFile();
 run('npm', ['run', '--silent', 'build']);
 
 const entry = isConfigured(process.env) ? 'dist/server/main.js' : 'dev/start.ts';

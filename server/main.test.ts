@@ -1,3 +1,5 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { startNetwork } from '@/dev/network';
 import { sessionFor } from '@/test/support/backend';
 import { createDevice } from '@/test/support/device';
@@ -34,6 +36,21 @@ test('a start that fails ends the process with the name of the setting at fault'
     expect([code, errors]).toEqual([1, expect.stringContaining(name)]);
     expect(errors).not.toMatch(/hunter2|\n +at /);
   }
+});
+
+test('.env is read as an editor leaves it, and the environment comes first', async () => {
+  const lines = [
+    '\uFEFFDAILY_BUDGET=7',
+    '  ',
+    '\tPUBLIC_URL=https://127.0.0.1:9',
+    'X_CLIENT_ID=no',
+  ];
+  writeFileSync(join(storage.dataDir, '.env'), lines.join('\r\n'));
+  expect((await start()).url).toBe('https://127.0.0.1:9');
+
+  const { url } = await start({ PUBLIC_URL: '' });
+  const config = await (await fetch(`${url}/api/config`)).json();
+  expect(config).toMatchObject({ dailyBudget: 7, clientId: network.env.X_CLIENT_ID });
 });
 
 test('a shutdown lets a running request finish, and the session outlasts the restart', async () => {

@@ -1,10 +1,10 @@
-import { existsSync } from 'node:fs';
 import { resolve } from 'node:path';
+import { loadEnvFile } from './envFile';
 import { serve } from './serve';
 import { readSettings } from './settings';
 
 async function main() {
-  if (existsSync('.env')) process.loadEnvFile();
+  loadEnvFile();
   // The build puts this file in `dist/server`, beside `dist/web`.
   await serve({ ...readSettings(process.env), webRoot: resolve(__dirname, '../web') });
 }
