@@ -60,9 +60,9 @@ async function sharedHistory(store: Store, account: Account, cursor: Cursor): Pr
     .orderBy('time')
     .limit(2)
     .execute();
-  if (first?.time === cursor.startTime) return second?.seq ?? account.head;
-  // The cursor's start is itself not in the backup, so nothing that followed it is.
-  return Math.min(cursor.startSeq, first?.seq ?? account.head);
+  // A start that this database never logged may lie in another history altogether.
+  if (first?.time !== cursor.startTime || first.seq !== cursor.startSeq) return 0;
+  return second?.seq ?? account.head;
 }
 
 /** Null when the cursor can be continued. Otherwise the device must pull in full. */

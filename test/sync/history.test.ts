@@ -147,11 +147,14 @@ describe('a restored server', () => {
     await sync(phone);
     const newer = await world.backUp();
     await world.restore(older);
-    await keep(tablet, 'Between');
+    await keep(tablet, 'Between', 'Three');
+    await sync(tablet);
+    await world.restart();
+    await keep(tablet, 'Later');
     await sync(tablet);
     await world.restore(newer);
     await sync(tablet, phone);
-    expect(await diaryOf(tablet)).toEqual({ Before: ['One', 'Two'], Between: [] });
+    expect(await diaryOf(tablet)).toEqual({ Before: ['One', 'Two'], Between: ['Three'], Later: [] });
     expect(await envelopesOf(phone)).toEqual(await envelopesOf(tablet));
   });
 });
