@@ -1,6 +1,7 @@
 // A bare import runs at once, where a named one waits for its first use.
 import '@/components/ui/List';
 import './navigation/Navigation';
+import { preloadScreens } from './navigation/screens';
 
-/** Calling this runs the first screen's heaviest modules, while the database opens on its own thread. */
-export function warmUp(): void {}
+/** Readies the first screen, while the database opens on its own thread. */
+export const warmUp = () => preloadScreens('Timeline');

@@ -33,6 +33,7 @@
         height: 100%;
       }
     </style>
+    <script src="/warmUp.js" async></script>
     <script src="/register.js" async></script>
   </head>
   <body>

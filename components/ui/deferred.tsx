@@ -1,6 +1,7 @@
 import { useEffect, type ComponentType } from 'react';
 import { useObservable } from '@/hooks/useObservable';
 import { createObservable } from '@/lib/observable';
+import { quietly } from '@/lib/quietly';
 import { ErrorState } from './Loaded';
 
 /**
@@ -13,11 +14,13 @@ export function deferred<Props extends object>(
   const code = createObservable<{ default: ComponentType<Props> } | 'failed' | null>(null);
   const fetchCode = () => load().then(code.set, () => code.set('failed'));
 
-  return function Deferred(props: Props) {
+  function Deferred(props: Props) {
     const loaded = useObservable(code);
     useEffect(() => void fetchCode(), []);
     if (loaded === 'failed')
       return <ErrorState error={{ kind: 'unreachable' }} onRetry={fetchCode} />;
     return loaded && <loaded.default {...props} />;
-  };
+  }
+
+  return Object.assign(Deferred, { preload: () => quietly(load().then(code.set)) });
 }
