@@ -4,7 +4,6 @@ import { usePostActions } from '@/hooks/usePostActions';
 import { hasMedia, listedAt } from '@/lib/post/facts';
 import type { Post, TextRange } from '@/lib/post/types';
 import { formatAge } from '@/locales/format';
-import { i18n } from '@/locales/i18n';
 import { Avatar } from '../ui/Avatar';
 import { Icon, type IconName } from '../ui/Icon';
 import { Box, Press } from '../ui/primitives';
@@ -16,7 +15,7 @@ import type { Tone } from '../ui/tones';
 import { PostMedia } from './PostMedia';
 import { QuotedPost } from './QuotedPost';
 import { RichText } from './RichText';
-import { WORDS } from './words';
+import { filled, WORDS } from './words';
 
 /** A list shows the opening of a long post; its own screen shows all of it. */
 const LONGEST_SHOWN_WHOLE = 500;
@@ -38,7 +37,7 @@ function Byline({ post }: { post: Post }) {
   const { handle } = post.author;
   return (
     <Text variant="small" tone="muted" className="max-w-full">
-      {handle ? i18n.t('post.byline', { handle, age }) : age}
+      {handle ? filled(WORDS.byline, { handle, age }) : age}
     </Text>
   );
 }
@@ -85,7 +84,7 @@ export function PostFrame({
     >
       <Box className="items-center gap-3">
         <Tap
-          label={i18n.t('post.profile', { name: author.name })}
+          label={filled(WORDS.profile, { name: author.name })}
           onPress={() => profile(post)}
           className="rounded-avatar"
         >
@@ -109,7 +108,7 @@ export function PostFrame({
           <Aside
             icon="repeat"
             tone="good"
-            text={i18n.t('post.reposted', { name: repost.by.name })}
+            text={filled(WORDS.reposted, { name: repost.by.name })}
           />
         )}
         {!repost && !inThread && post.inReplyToId !== null && (
