@@ -19,7 +19,7 @@ async function copyLink(url: string) {
 /** Opens a post's "more" sheet. */
 export function usePostMenu() {
   const { session, user } = useAccount();
-  const { deletePost } = useReactions();
+  const { takeDown } = useReactions();
   const saveLink = useSaveLink();
 
   return (post: Post) => {
@@ -41,7 +41,7 @@ export function usePostMenu() {
     }
     if (post.author.id === user.id) {
       const label = i18n.t('discussion.menu.delete');
-      items.push({ icon: 'trash', label, danger: true, onPress: () => deletePost(post) });
+      items.push({ icon: 'trash', label, danger: true, onPress: () => takeDown(post) });
     }
     showMenu({ title: i18n.t('discussion.menu.title'), items });
   };

@@ -30,7 +30,7 @@ export function useReactions() {
         showFailure(failure, refused ? continueOnX(address) : undefined);
       });
 
-    async function deletePost(post: Post) {
+    async function takeDown(post: Post) {
       if (!(await confirm(i18n.t('compose.deletePost', { returnObjects: true })))) return;
       await run(reactionEndpoints.deleteOwnPost, post);
       showToast({ text: i18n.t('compose.deleted'), icon: 'trash' });
@@ -39,7 +39,7 @@ export function useReactions() {
     return {
       toggleLike: toggle('like'),
       toggleRepost: toggle('repost'),
-      deletePost: (post: Post) => void deletePost(post).catch(showFailure),
+      takeDown: (post: Post) => void takeDown(post).catch(showFailure),
     };
   }, [run, session]);
 }

@@ -2,7 +2,7 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PartStepper } from '@/components/insights/PartStepper';
-import { PostCard } from '@/components/post/PostCard';
+import { LivePost } from '@/components/post/LivePost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
@@ -62,7 +62,7 @@ export default function ChartPostsScreen({
               keyExtractor={listedId}
               renderItem={({ item }) => (
                 <View className="w-full max-w-2xl self-center">
-                  <PostCard post={item} />
+                  <LivePost post={item} />
                 </View>
               )}
             />

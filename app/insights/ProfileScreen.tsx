@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Insights } from '@/components/insights/Insights';
-import { PostCard } from '@/components/post/PostCard';
+import { LivePost } from '@/components/post/LivePost';
 import { LoadFailure } from '@/components/profile/LoadFailure';
 import { PostsEnd } from '@/components/profile/PostsEnd';
 import { ProfileCard } from '@/components/profile/ProfileCard';
@@ -67,7 +67,7 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
           onRefresh={state.refresh}
           renderItem={({ item }) => (
             <View className={COLUMN}>
-              <PostCard post={item} />
+              <LivePost post={item} />
             </View>
           )}
           ListHeaderComponent={

@@ -19,7 +19,7 @@ import { DraftPhotos } from './DraftPhotos';
 import { DraftsButton } from './DraftsButton';
 import { FootBar } from './FootBar';
 import { LocationNote, LocationToggle } from './Location';
-import { ReplyContext } from './ReplyContext';
+import { AnsweredPost } from './AnsweredPost';
 import { SendFailure } from './SendFailure';
 
 export function Composer({ initial }: { initial: DraftContent }) {
@@ -58,7 +58,7 @@ export function Composer({ initial }: { initial: DraftContent }) {
           contentContainerClassName="w-full max-w-2xl self-center p-4"
         >
           {failed && <SendFailure draft={failed} onRetry={post} className="mb-4" />}
-          {replyToId && <ReplyContext postId={replyToId} />}
+          {replyToId && <AnsweredPost postId={replyToId} />}
           <View className="flex-row gap-3">
             <Avatar uri={user.avatarUrl} size="small" />
             <View className="flex-1 gap-3">

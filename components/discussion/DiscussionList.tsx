@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { DiscussionState } from '@/hooks/useDiscussion';
 import { rowsOf, type DiscussionRow } from '@/lib/discussion/rows';
 import type { Discussion } from '@/lib/discussion/types';
-import { PostCard } from '../post/PostCard';
+import { LivePost } from '../post/LivePost';
 import { List } from '../ui/List';
 import { Segments } from '../ui/Segments';
 import { DiscussionEnd } from './DiscussionEnd';
@@ -33,7 +33,7 @@ function RowContent({ row, discussion, state }: Props & { row: DiscussionRow }) 
     case 'ancestor':
       return (
         <Linked>
-          <PostCard post={row.post} inThread />
+          <LivePost post={row.post} inThread />
         </Linked>
       );
     case 'focus':
@@ -50,7 +50,7 @@ function RowContent({ row, discussion, state }: Props & { row: DiscussionRow }) 
     case 'reply':
       return <ReplyRow reply={row.reply} />;
     case 'reaction':
-      return <PostCard post={row.post} />;
+      return <LivePost post={row.post} />;
     case 'end':
       return <DiscussionEnd discussion={discussion} state={state} />;
   }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { usePostActions } from '@/hooks/usePostActions';
 import type { Reply } from '@/lib/discussion/thread';
 import type { Discussion } from '@/lib/discussion/types';
-import { PostCard } from '../post/PostCard';
+import { LivePost } from '../post/LivePost';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -66,7 +66,7 @@ export function ReplyRow({ reply: { post, depth, detached, unseenCount } }: { re
             {t('discussion.detached')}
           </Text>
         )}
-        <PostCard post={post} inThread />
+        <LivePost post={post} inThread />
         {unseenCount > 0 && (
           <View className="flex-row pb-2 ps-3">
             <Chip

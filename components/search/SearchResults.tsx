@@ -7,7 +7,7 @@ import { readSearch } from '@/lib/search/query';
 import { matchRanges } from '@/lib/words/matcher';
 import { describeFailure } from '@/locales/failures';
 import { useRunSearchMutation, useSearchResultsQuery } from '@/store/search';
-import { PostCard } from '../post/PostCard';
+import { LivePost } from '../post/LivePost';
 import { RetryBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -66,7 +66,7 @@ export function SearchResults({ text }: { text: string }) {
         ListFooterComponent={<View>{end}</View>}
         renderItem={({ item }) => (
           <View className="w-full max-w-2xl self-center">
-            <PostCard post={item} highlights={matchRanges(item, terms)} />
+            <LivePost post={item} highlights={matchRanges(item, terms)} />
           </View>
         )}
       />

@@ -2,7 +2,7 @@ import { memo, useSyncExternalStore } from 'react';
 import { useLookup } from '@/hooks/useLookup';
 import type { Observable } from '@/lib/observable';
 import { cachedPosts } from '@/store/posts';
-import { PostCard } from '../post/PostCard';
+import { LivePost } from '../post/LivePost';
 import { SkeletonCard } from '../ui/Loaded';
 
 interface Props {
@@ -15,5 +15,5 @@ interface Props {
 export const PostRow = memo(function PostRow({ id, unreadIds, selected }: Props) {
   const post = useLookup(cachedPosts, id);
   const unread = useSyncExternalStore(unreadIds.subscribe, () => unreadIds.get().has(id));
-  return post ? <PostCard post={post} unread={unread} selected={selected} /> : <SkeletonCard />;
+  return post ? <LivePost post={post} unread={unread} selected={selected} /> : <SkeletonCard />;
 });

@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useObservable } from '@/hooks/useObservable';
 import { createObservable } from '@/lib/observable';
+import { ignoreFailure } from '@/lib/quietly';
 import { layoutDirection } from '@/platform/window';
 import { Words } from './primitives';
 import { TONES, type Tone } from './tones';
@@ -10,10 +11,7 @@ export type IconName = keyof typeof Ionicons.glyphMap;
 const fontReady = createObservable(false);
 
 /** A font that arrives late is still used, so a timeout here changes nothing. */
-export const loadIcons = () =>
-  Ionicons.loadFont()
-    .catch(() => {})
-    .then(() => fontReady.set(true));
+export const loadIcons = () => ignoreFailure(Ionicons.loadFont()).then(() => fontReady.set(true));
 
 interface Props {
   name: IconName;

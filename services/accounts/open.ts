@@ -1,7 +1,7 @@
 import { openDatabase, type Transaction } from '@/db/database';
 import { clearMessages } from '@/db/messages/write';
 import { clearTimelines } from '@/db/timeline/write';
-import { quietly } from '@/lib/quietly';
+import { ignoreFailure, quietly } from '@/lib/quietly';
 import type { AccountContext } from '../context';
 import { forgetReadLater } from '../readLater/handles';
 import { createSession, type Credentials } from '../session/session';
@@ -66,7 +66,7 @@ export async function openAccount(device: Device, account: Credentials, onLost: 
     async close(remove: 'nothing' | 'caches' | 'everything') {
       lifetime.abort();
       // A full disk must not keep anyone signed in.
-      if (remove === 'caches') await db.write(clearCaches).catch(() => {});
+      if (remove === 'caches') await ignoreFailure(db.write(clearCaches));
       await db.close();
       if (remove === 'nothing') return;
 

@@ -4,9 +4,9 @@ import { idAtTime } from '@/lib/post/ids';
 import { DAY, MINUTE } from '@/lib/time';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { setAltText, uploadPicture } from './media';
-import { fetchMessageEvents, sendMessage } from './messages';
+import { fetchMessageEvents, deliverMessage } from './messages';
 import { fetchBookmarks, fetchPost } from './posts';
-import { createPost, withdrawPost } from './publish';
+import { publishPost, withdrawPost } from './publish';
 import { setLiked, setReposted } from './reactions';
 import { fetchNearbyPlaces, searchRecent } from './search';
 import { fetchHome, fetchMentions, fetchUserPosts } from './timelines';
@@ -72,7 +72,7 @@ test('a post goes out with its picture, description and a nearby place', async (
   const upload = await uploadPicture(x.account, { bytes, type: 'image/jpeg' });
   await setAltText(x.account, upload.id, 'Teal');
   const draft = { text: 'R&D', replyToId: parent.id, mediaIds: [upload.id], placeId: near.id };
-  const { id } = await createPost(x.account, draft);
+  const { id } = await publishPost(x.account, draft);
   expect((await fetchPost(x.account, id)).post).toMatchObject({
     text: expect.stringContaining('R&D'),
     inReplyToId: parent.id,
@@ -81,7 +81,7 @@ test('a post goes out with its picture, description and a nearby place', async (
   });
 
   x.network.user(x.me).geotagging = 'refused';
-  expect(await kindFrom(createPost(x.account, { text: 'Here', placeId: near.id }))).toBe(
+  expect(await kindFrom(publishPost(x.account, { text: 'Here', placeId: near.id }))).toBe(
     'placeRefused',
   );
   await withdrawPost(x.account, id);
@@ -92,7 +92,7 @@ test('a post goes out with its picture, description and a nearby place', async (
 test('a self-serve plan refuses replies and likes, but not reposts', async () => {
   const { id } = x.network.addPost({});
   const account = await x.open(x.network.logins.selfServe);
-  expect(await kindFrom(createPost(account, { text: 'Hi', replyToId: id }))).toBe('replyRefused');
+  expect(await kindFrom(publishPost(account, { text: 'Hi', replyToId: id }))).toBe('replyRefused');
   expect(await kindFrom(setLiked(account, id, true))).toBe('likeRefused');
   await setReposted(account, id, true);
   await setLiked(x.account, id, true);
@@ -113,8 +113,8 @@ test.each([
   [{ problem: 'noCredit' }, false],
 ])('after %j it is %s that the post may have gone out', async (fault, unknown) => {
   x.network.fail('createPost', { ...fault, times: 1 });
-  expect(isOutcomeUnknown(await failureFrom(createPost(x.account, { text: 'Hi' })))).toBe(unknown);
-  if (unknown) expect(await kindFrom(createPost(x.account, { text: 'Hi' }))).toBe('duplicate');
+  expect(isOutcomeUnknown(await failureFrom(publishPost(x.account, { text: 'Hi' })))).toBe(unknown);
+  if (unknown) expect(await kindFrom(publishPost(x.account, { text: 'Hi' }))).toBe('duplicate');
 });
 
 test('messages are read and sent, and each refusal has its own name', async () => {
@@ -125,7 +125,7 @@ test('messages are read and sent, and each refusal has its own name', async () =
     { sender: { handle: 'ada' }, text: 'Tea & cake? example.com/menu', media: [{ kind: 'photo' }] },
   ]);
 
-  const send = (text) => sendMessage(x.account, { to: { userId: ada.id }, text });
+  const send = (text) => deliverMessage(x.account, { to: { userId: ada.id }, text });
   expect((await send('Yes')).conversationId).toBe(events[0].conversationId);
   ada.inbox = 'closed';
   expect(await kindFrom(send('Hello?'))).toBe('inboxClosed');

@@ -5,7 +5,7 @@ import { describeFailure } from '@/locales/failures';
 import { fillDisk } from '@/test/support/connection';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { currentLimits } from './ledger';
-import { createPost } from './publish';
+import { publishPost } from './publish';
 import { searchRecent } from './search';
 import { fetchHome } from './timelines';
 
@@ -21,7 +21,7 @@ test('Acceptance 11: a 429 stops every call until its reset, across a relaunch',
   const relaunched = await x.open(undefined, { connection: x.account.connection });
   x.time = until - 1;
   expect(await failureFrom(fetchHome(relaunched))).toEqual(paused);
-  expect(await failureFrom(createPost(relaunched, { text: 'Hi' }))).toEqual(paused);
+  expect(await failureFrom(publishPost(relaunched, { text: 'Hi' }))).toEqual(paused);
   expect(x.network.calls()).toHaveLength(1);
 
   x.time = until;
@@ -72,7 +72,7 @@ test.each([
 
 test('a post that went out is a success even when its cost cannot be written', async () => {
   await x.account.connection.exec('PRAGMA query_only = ON');
-  const { id } = await createPost(x.account, { text: 'Hi' });
+  const { id } = await publishPost(x.account, { text: 'Hi' });
   expect(x.network.postsBy()).toMatchObject([{ id }]);
 });
 
@@ -81,7 +81,7 @@ test('on a full disk a pause still holds and shows, and costs are saved once the
   const heard = jest.fn();
   x.account.db.subscribe(heard);
   const makeRoom = fillDisk(x.account.connection);
-  await createPost(x.account, { text: 'Hi' });
+  await publishPost(x.account, { text: 'Hi' });
   x.network.fail('home', { status: 429, resetAt: until, times: 1 });
   for (let call = 0; call < 2; call++)
     expect(await failureFrom(fetchHome(x.account))).toEqual({ kind: 'rateLimited', until });

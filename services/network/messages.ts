@@ -96,7 +96,7 @@ export const fetchMessagePhoto = (context: AccountContext, name: string) =>
   requestBytes(context, { endpoint: 'messagePhoto', path: `/2/dm_conversations/media/${name}` });
 
 /** Throws `inboxClosed`, `encryptionRequired` or `duplicate` when that is the reason. */
-export async function sendMessage(
+export async function deliverMessage(
   context: AccountContext,
   { to, text, mediaId }: NewMessage,
   options?: CallOptions,

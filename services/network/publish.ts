@@ -16,7 +16,7 @@ export interface NewPost {
 const LINK = /https?:\/\/|(?:^|\s)(?:[a-z\d-]+\.)+[a-z]{2,}/i;
 
 /** Throws `replyRefused`, `placeRefused` or `duplicate` when that is the reason. */
-export async function createPost(
+export async function publishPost(
   context: AccountContext,
   { text, replyToId, mediaIds, placeId }: NewPost,
   options?: CallOptions,

@@ -7,7 +7,7 @@ import { partnerIn } from '@/lib/messages/conversationId';
 import { timeOfId } from '@/lib/post/ids';
 import type { AccountContext } from '../context';
 import { pullMessages } from '../messages/pull';
-import { sendMessage } from '../network/messages';
+import { deliverMessage } from '../network/messages';
 import type { Channel } from './channel';
 
 export function messageChannel(
@@ -23,7 +23,7 @@ export function messageChannel(
   return {
     kind: 'message',
     newestId: async (reader) => (await inboxCursor.read(reader)).newestId ?? '0',
-    send: (text, [mediaId]) => sendMessage(context, { to, text, mediaId }),
+    send: (text, [mediaId]) => deliverMessage(context, { to, text, mediaId }),
 
     async sentSince() {
       await pullMessages(context);

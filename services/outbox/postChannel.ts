@@ -6,7 +6,7 @@ import type { Post } from '@/lib/post/types';
 import { SECOND } from '@/lib/time';
 import type { AccountContext } from '../context';
 import { fetchPost } from '../network/posts';
-import { createPost } from '../network/publish';
+import { publishPost } from '../network/publish';
 import { fetchUserPosts } from '../network/timelines';
 import type { Channel } from './channel';
 
@@ -34,7 +34,7 @@ export function postChannel(context: AccountContext, draft: Draft): Channel {
   }
 
   async function publish(text: string, mediaIds: string[], placeId?: string) {
-    const { id } = await createPost(context, { text, replyToId, mediaIds, placeId });
+    const { id } = await publishPost(context, { text, replyToId, mediaIds, placeId });
     const post = replyToId || placeId ? await readBack(id) : null;
     return { id, withoutLocation: location !== null && (!placeId || post?.placeName === null) };
   }

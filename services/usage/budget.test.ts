@@ -6,7 +6,7 @@ import { summarize } from '@/lib/usage/summary';
 import { collect } from '@/test/support/collections';
 import { accountOnNetwork, failureFrom } from '@/test/support/onNetwork';
 import { refreshMessages } from '../messages/refresh';
-import { createPost } from '../network/publish';
+import { publishPost } from '../network/publish';
 import { fetchHome } from '../network/timelines';
 import { refreshAll } from '../refresh/refresh';
 import { refreshFeed } from '../timeline/refresh';
@@ -34,9 +34,9 @@ test('each object is billed once a UTC day, included ones too', async () => {
 });
 
 test('a post with a link costs more, and a failed call is free', async () => {
-  await createPost(x.account, { text: 'Plain. Very plain' });
-  await createPost(x.account, { text: 'See example.com' });
-  await failureFrom(createPost(x.account, { text: 'See example.com' }));
+  await publishPost(x.account, { text: 'Plain. Very plain' });
+  await publishPost(x.account, { text: 'See example.com' });
+  await failureFrom(publishPost(x.account, { text: 'See example.com' }));
   expect((await usage()).total).toBe(0.215);
 });
 

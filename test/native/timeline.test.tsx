@@ -5,13 +5,13 @@ import { resizeWindow, TABLET, VIEW_HEIGHT } from '../support/native/fakes/layou
 import { publish } from '../support/numbered';
 
 const mockRendered = [];
-jest.mock('@/components/post/PostCard', () => {
+jest.mock('@/components/post/LivePost', () => {
   const { Profiler } = require('react');
-  const { PostCard } = jest.requireActual('@/components/post/PostCard');
+  const { LivePost } = jest.requireActual('@/components/post/LivePost');
   return {
-    PostCard: (props) => (
+    LivePost: (props) => (
       <Profiler id={props.post.id} onRender={(id) => mockRendered.push(id)}>
-        <PostCard {...props} />
+        <LivePost {...props} />
       </Profiler>
     ),
   };

@@ -15,7 +15,7 @@ type Props = { post: Post } & Pick<
 >;
 
 /** A live post in a list: swipe right to archive it, left to reply. */
-export function PostCard({ post, ...look }: Props) {
+export function LivePost({ post, ...look }: Props) {
   const actions = usePostActions();
   const marks = useLookup(postMarks, post.firstId);
 

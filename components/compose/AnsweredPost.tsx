@@ -6,7 +6,7 @@ import { Avatar } from '../ui/Avatar';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
 
-export function ReplyContext({ postId }: { postId: string }) {
+export function AnsweredPost({ postId }: { postId: string }) {
   const { t } = useTranslation();
   const { data: post } = useReplyParentQuery(postId);
   const handle = post?.author.handle;
