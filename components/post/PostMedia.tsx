@@ -8,6 +8,7 @@ import { Picture } from '../ui/Picture';
 import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { PlayMark } from './PlayMark';
 import { WORDS } from './words';
 
 /** The frame's shape is known before any picture loads, so loading never moves the list. */
@@ -53,11 +54,7 @@ export function PostMedia({ post, size = 'small' }: { post: Post; size?: 'small'
               className="flex-1 items-center justify-center bg-control"
             >
               <Picture uri={pictureUrl(item.url, size)} className="absolute size-full" />
-              {item.kind !== 'photo' && (
-                <Box className="size-14 items-center justify-center rounded-full bg-black/60">
-                  <Icon name="play" size={26} tone="onPicture" />
-                </Box>
-              )}
+              {item.kind !== 'photo' && <PlayMark size={28} />}
             </Tap>
           ))}
         </Box>

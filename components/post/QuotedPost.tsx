@@ -1,14 +1,14 @@
 import { usePostActions } from '@/hooks/usePostActions';
 import { pictureUrl } from '@/lib/post/pictures';
 import type { Post } from '@/lib/post/types';
-import { i18n } from '@/locales/i18n';
 import { Avatar } from '../ui/Avatar';
 import { Picture } from '../ui/Picture';
 import { Box } from '../ui/primitives';
 import { Tap } from '../ui/Tap';
 import { Text } from '../ui/Text';
+import { PlayMark } from './PlayMark';
 import { RichText } from './RichText';
-import { WORDS } from './words';
+import { filled, WORDS } from './words';
 
 /** The post that `post` quotes, if it quotes one. */
 export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
@@ -29,16 +29,19 @@ export function QuotedPost({ post: { quoted, quotedId } }: { post: Post }) {
               {quoted.author.name}
             </Text>
             <Text variant="small" tone="muted" numberOfLines={1} className="shrink-[4]">
-              {i18n.t('post.handle', { handle: quoted.author.handle })}
+              {filled(WORDS.handle, { handle: quoted.author.handle })}
             </Text>
           </Box>
           <Box className="flex-row gap-2.5">
             <RichText text={quoted.text} variant="small" numberOfLines={5} className="flex-1" />
             {picture && (
-              <Picture
-                uri={pictureUrl(picture.url, 'small')}
-                className="size-16 rounded-xl bg-control"
-              />
+              <Box className="size-16 items-center justify-center">
+                <Picture
+                  uri={pictureUrl(picture.url, 'small')}
+                  className="absolute size-full rounded-xl bg-control"
+                />
+                {picture.kind !== 'photo' && <PlayMark size={14} />}
+              </Box>
             )}
           </Box>
         </>

@@ -58,7 +58,7 @@ function Counts({ profile }: { profile: Profile }) {
         <View key={field} accessible className="grow items-start">
           <Text variant="figure">{formatCount(profile[field])}</Text>
           <Text variant="overline" tone="muted">
-            {t(`insights.profile.counts.${field}`)}
+            {t(`insights.profile.counts.${field}`, { count: profile[field] })}
           </Text>
         </View>
       ))}
