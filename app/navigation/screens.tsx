@@ -1,7 +1,7 @@
 import { deferred } from '@/components/ui/deferred';
 import { Recovery } from '@/components/ui/Recovery';
 import { isTab, TAB_NAMES, useGo } from '@/hooks/useGo';
-import { routes, type ScreenParams } from './routes';
+import { routes } from './routes';
 import type { Route } from './types';
 
 const all = Object.entries(routes as Record<string, Route<object>>).map(
@@ -20,10 +20,6 @@ const all = Object.entries(routes as Record<string, Route<object>>).map(
     return { ...route, name, component: RoutedScreen, preload: Content.preload };
   },
 );
-
-export function preloadScreens(...names: (keyof ScreenParams)[]) {
-  for (const name of names) all.find((screen) => screen.name === name)?.preload();
-}
 
 export const tabScreens = TAB_NAMES.flatMap((tab) => all.filter(({ name }) => name === tab));
 
