@@ -154,7 +154,11 @@ describe('a restored server', () => {
     await sync(tablet);
     await world.restore(newer);
     await sync(tablet, phone);
-    expect(await diaryOf(tablet)).toEqual({ Before: ['One', 'Two'], Between: ['Three'], Later: [] });
+    expect(await diaryOf(tablet)).toEqual({
+      Before: ['One', 'Two'],
+      Between: ['Three'],
+      Later: [],
+    });
     expect(await envelopesOf(phone)).toEqual(await envelopesOf(tablet));
   });
 });
