@@ -159,7 +159,11 @@ test('Case (Images): pictures archived offline are copied on reconnect, and outl
   await swipe(card(page, 'Low tide'), 'right');
   await openEntry(page, 'Low tide');
   lift();
-  const pushed = page.waitForResponse('**/sync/push');
+  // The reading place goes first, while the entry still waits for its Undo to pass.
+  const pushed = page.waitForResponse(
+    (reply) =>
+      reply.url().endsWith('/sync/push') && reply.request().postData().includes('Low tide'),
+  );
   await goOnline(page);
   await expect(copiesIn(page)).toHaveCount(3);
 
