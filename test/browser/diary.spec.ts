@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { card, expect, goOffline, goOnline, signIn, swipe, test } from '../support/browser';
-import { addNote, addPhoto, button, openDiary } from '../support/browser/diary';
+import { addNote, addPhoto, button, openDiary, pushOf } from '../support/browser/diary';
 import { press, scrollTo, topOf } from '../support/browser/feed';
 import { photosMadeWith } from '../support/photos';
 
@@ -159,11 +159,7 @@ test('Case (Images): pictures archived offline are copied on reconnect, and outl
   await swipe(card(page, 'Low tide'), 'right');
   await openEntry(page, 'Low tide');
   lift();
-  // The reading place goes first, while the entry still waits for its Undo to pass.
-  const pushed = page.waitForResponse(
-    (reply) =>
-      reply.url().endsWith('/sync/push') && reply.request().postData().includes('Low tide'),
-  );
+  const pushed = pushOf(page, 'Low tide');
   await goOnline(page);
   await expect(copiesIn(page)).toHaveCount(3);
 

@@ -1,5 +1,5 @@
 import { card, expect, signIn, swipe, test } from '../support/browser';
-import { button, openDiary } from '../support/browser/diary';
+import { button, openDiary, pushOf } from '../support/browser/diary';
 import { press } from '../support/browser/feed';
 
 test.beforeEach(async ({ page, network }) => {
@@ -10,9 +10,7 @@ test.beforeEach(async ({ page, network }) => {
 
 async function keepAndSync(page) {
   await swipe(card(page), 'right');
-  await page.waitForResponse(
-    (reply) => reply.url().endsWith('/sync/push') && reply.request().postData().includes('entry:'),
-  );
+  await pushOf(page, 'entry:');
 }
 
 test('when the app cannot catch up on opening, the saved posts say so', async ({

@@ -1,15 +1,10 @@
 import sharp from 'sharp';
 import { card, expect, goOffline, goOnline, signIn, swipe, test } from '../support/browser';
-import { addNote, addPhoto, button, openDiary } from '../support/browser/diary';
+import { addNote, addPhoto, button, openDiary, pushOf } from '../support/browser/diary';
 import { photosMadeWith } from '../support/photos';
 
 /** Longer than the wait between two cycles. */
 const ONE_CYCLE = { timeout: 30_000 };
-
-const pushOf = (page, text) =>
-  page.waitForResponse(
-    (reply) => reply.url().endsWith('/sync/push') && reply.request().postData().includes(text),
-  );
 
 test('Acceptance 10: a photo reaches another device and shows offline; a delete follows within a cycle', async ({
   page,

@@ -17,3 +17,9 @@ export async function addPhoto(page, buffer) {
   await button(page, 'Add photo').click();
   await (await choosing).setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
 }
+
+/** The next push that carries this text. The reading place may go up before it, in a push of its own. */
+export const pushOf = (page, text) =>
+  page.waitForResponse(
+    (reply) => reply.url().endsWith('/sync/push') && reply.request().postData().includes(text),
+  );
