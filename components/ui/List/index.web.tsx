@@ -11,7 +11,7 @@ import { useJumps } from './web/useJumps';
 import { useProgress } from './web/useProgress';
 import { rowsInView, useRows } from './web/useRows';
 
-/** In a browser, Legend List moves and lays out each row anew, and is four times the script. */
+/** In a browser, Legend List moves and lays out each row anew, and is three times the script. */
 export function List<Item>({ ref, ...props }: ListProps<Item>) {
   // The virtualizer is one object that changes, which the compiler would take for a constant.
   'use no memo';

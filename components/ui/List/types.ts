@@ -26,7 +26,7 @@ export interface ListProps<Item> {
   renderItem: (row: { item: Item }) => ReactNode;
   /** What `renderItem` reads besides its item. */
   extraData?: unknown;
-  /** A row is recycled only as another of its type. */
+  /** On a phone, a row is recycled only as another of its type. */
   getItemType?: (item: Item) => string;
   estimatedItemSize?: number;
   ListHeaderComponent?: ReactElement | null;
