@@ -3,7 +3,7 @@ import { AppState, Keyboard, type AppStateStatus } from 'react-native';
 import { createObservable } from '@/lib/observable';
 import { SECOND } from '@/lib/time';
 import { i18n } from '@/locales/i18n';
-import { askOwner, hideInAppSwitcher } from '@/platform/deviceLock';
+import { askOwner, canLock, hideInAppSwitcher } from '@/platform/deviceLock';
 import { showFailure } from '@/store/overlays';
 import { useObservable } from './useObservable';
 import { usePreferences } from './usePreferences';
@@ -73,5 +73,5 @@ export function useAppLockSwitch() {
     if (answer === 'unprotected' && on) showFailure({ kind: 'noPasscode' });
     else if (answer !== 'refused') change({ appLock: on });
   }
-  return [appLock, turn] as const;
+  return { offered: canLock || appLock, on: appLock, turn };
 }

@@ -9,6 +9,8 @@ import { Platform } from 'react-native';
 
 const FULL_BLUR = 1;
 
+export const canLock: boolean = true;
+
 /** Asks for the owner's face, fingerprint or passcode. An `unprotected` device has none of them. */
 export async function askOwner(promptMessage: string, cancelLabel: string) {
   if ((await getEnrolledLevelAsync()) === SecurityLevel.NONE) return 'unprotected';

@@ -4,7 +4,8 @@ import { SwitchRow } from '../ui/Row';
 
 export function LockRow() {
   const { t } = useTranslation();
-  const [on, turn] = useAppLockSwitch();
+  const { offered, on, turn } = useAppLockSwitch();
+  if (!offered) return null;
   return (
     <SwitchRow
       icon="lock-closed"

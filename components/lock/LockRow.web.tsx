@@ -1,2 +1,0 @@
-/** The lock is for phones and tablets. */
-export const LockRow = () => null;
