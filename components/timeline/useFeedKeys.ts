@@ -17,8 +17,8 @@ export function useFeedKeys(
   const context = useAccount();
   const actions = usePostActions();
   // Opening a post beside the list takes the cursor to it.
-  const [moved, setMoved] = useState<{ to?: Row; from?: Row }>({});
-  const cursor = moved.from === opened ? moved.to : opened;
+  const [{ to: cursor, from }, setMoved] = useState({ to: opened, from: opened });
+  if (from !== opened) setMoved({ to: opened, from: opened });
 
   /** Moves the cursor. One that was scrolled out of view starts again at the first post in it. */
   function move(step: number) {
