@@ -7,8 +7,10 @@ const ROOMY_FROM = 600;
 const TAB_BAR = { height: 64, inset: 20 };
 export const MAIN_BUTTON_ROOM = 80;
 
-/** Tabs live in the list pane. All else opens in the detail pane: over it, or beside it if wide. */
-export const Pane = createContext<'list' | 'detail'>('detail');
+/** Which of `panesOf` the stack a screen is in. What lies over them all, such as a sheet, is last. */
+export const Pane = createContext(Infinity);
+
+export const useInTab = () => use(Pane) === 0;
 
 export const useWide = () => useWindowDimensions().width >= WIDE_FROM;
 
@@ -25,5 +27,5 @@ export function useBottomInset(): number {
   const bar = useTabBarFrame();
   const { bottom } = useSafeAreaInsets();
   const wide = useWide();
-  return use(Pane) === 'list' && !wide ? bar.bottom + bar.height : bottom;
+  return useInTab() && !wide ? bar.bottom + bar.height : bottom;
 }

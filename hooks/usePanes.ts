@@ -2,7 +2,7 @@ import { useIsFocused, useNavigationState, useRoute } from '@react-navigation/na
 import { createContext, use } from 'react';
 import type { ScreenParams } from '@/app/navigation/routes';
 import { useAccount } from './useAccount';
-import { useWide } from './useLayout';
+import { useInTab } from './useLayout';
 import { useObservable } from './useObservable';
 
 /** The screen that a list has opened beside itself. Always null on a phone. */
@@ -19,6 +19,7 @@ export function useOnScreen(): boolean {
   const { key } = useRoute();
   const current = useNavigationState((state) => state.routes[state.index]?.key === key);
   const focused = useIsFocused();
-  const wide = useWide();
-  return useObservable(useAccount().foreground) && (focused || (wide && current));
+  const inTab = useInTab();
+  const besideDetail = use(Beside) !== null && (current || !inTab);
+  return useObservable(useAccount().foreground) && (focused || besideDetail);
 }

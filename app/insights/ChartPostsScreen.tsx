@@ -1,8 +1,7 @@
 import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { PartStepper } from '@/components/insights/PartStepper';
-import { LivePost } from '@/components/post/LivePost';
+import { ColumnPost } from '@/components/post/ColumnPost';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
 import { List } from '@/components/ui/List';
@@ -60,11 +59,7 @@ export default function ChartPostsScreen({
               key={part}
               data={bucket.posts}
               keyExtractor={listedId}
-              renderItem={({ item }) => (
-                <View className="w-full max-w-2xl self-center">
-                  <LivePost post={item} />
-                </View>
-              )}
+              renderItem={({ item }) => <ColumnPost post={item} />}
             />
           ) : (
             <EmptyState

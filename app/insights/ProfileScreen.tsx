@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Insights } from '@/components/insights/Insights';
-import { LivePost } from '@/components/post/LivePost';
+import { ColumnPost } from '@/components/post/ColumnPost';
 import { LoadFailure } from '@/components/profile/LoadFailure';
 import { PostsEnd } from '@/components/profile/PostsEnd';
 import { ProfileCard } from '@/components/profile/ProfileCard';
@@ -65,11 +65,7 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
           keyExtractor={listedId}
           refreshing={state.refreshing}
           onRefresh={state.refresh}
-          renderItem={({ item }) => (
-            <View className={COLUMN}>
-              <LivePost post={item} />
-            </View>
-          )}
+          renderItem={({ item }) => <ColumnPost post={item} />}
           ListHeaderComponent={
             <View className={`gap-3 pb-3 pt-1 ${COLUMN}`}>
               <ProfileCard profile={profile} onOpenLink={openLink} />

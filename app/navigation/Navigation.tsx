@@ -6,6 +6,7 @@ import { useColors } from '@/components/ui/theme/Theme';
 import { ReturnToWelcome } from '@/hooks/useAccount';
 import { useBackgroundRefresh } from '@/hooks/useBackgroundRefresh';
 import { layoutDirection } from '@/platform/window';
+import { TabScene } from './Coverable';
 import { linking, tabsAt } from './linking';
 import { createPaneNavigator } from './PaneNavigator';
 import { detailScreens, tabScreens } from './screens';
@@ -22,6 +23,7 @@ function TabScreens() {
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
+      screenLayout={({ children }) => <TabScene>{children}</TabScene>}
       screenOptions={{
         headerShown: false,
         // The phone's bar floats, so it needs no other position, and a change would reset scrolling.

@@ -8,36 +8,24 @@ import {
   type StackNavigationState,
   type StackRouterOptions,
 } from '@react-navigation/native';
-import {
-  NativeStackView,
-  type createNativeStackNavigator,
-  type NativeStackNavigationEventMap,
-  type NativeStackNavigationOptions,
-  type NativeStackNavigatorProps,
+import type {
+  createNativeStackNavigator,
+  NativeStackNavigationEventMap,
+  NativeStackNavigationOptions,
+  NativeStackNavigatorProps,
 } from '@react-navigation/native-stack';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
-import { EmptyState } from '@/components/ui/EmptyState';
 import { useWide } from '@/hooks/useLayout';
 import { Beside } from '@/hooks/usePanes';
+import { panesOf } from '@/lib/panes';
+import { Coverable, TabCovered } from './Coverable';
 import { PaneScope } from './PaneScope';
+import { PaneStack } from './PaneStack';
 import { RAIL_WIDTH } from './TabBar';
 
-function NothingOpen() {
-  const { t } = useTranslation();
-  if (!useWide()) return null;
-  return (
-    <EmptyState
-      icon="reader"
-      title={t('common.nothingOpen.title')}
-      hint={t('common.nothingOpen.hint')}
-    />
-  );
-}
-
 /**
- * A stack whose first route, the tabs, is drawn outside the native stack. The rest slide over it
- * on a phone and stand beside it on a tablet. The tree is the same either way, so rotating or
+ * One stack of screens, drawn as panes that lie over each other. A phone shows the top pane. A
+ * tablet shows it beside the list that opened it. The tree is the same either way, so rotating or
  * splitting the screen remounts nothing and keeps every selection and scroll position.
  */
 function PaneNavigator(props: NativeStackNavigatorProps) {
@@ -53,41 +41,57 @@ function PaneNavigator(props: NativeStackNavigatorProps) {
 
   const tabs = descriptors[state.routes[0]?.key ?? ''];
   if (!tabs) return null;
-  const open = state.index > 0;
+  const panes = panesOf(state.routes);
+  const top = panes.findLastIndex((routes) => routes.length > 0);
   // Charts use the whole width until something opens beside them.
-  const split = wide && (open || getFocusedRouteNameFromRoute(tabs.route) !== 'Insights');
-  const covered = open && !split;
-  const listWidth = RAIL_WIDTH + Math.min(460, Math.max(350, Math.round(width * 0.38)));
+  const split = wide && (top > 0 || getFocusedRouteNameFromRoute(tabs.route) !== 'Insights');
+  const firstShown = split ? top - 1 : top;
+  const beside = (pane: number) => (pane === firstShown && panes[pane + 1]?.[0]) || null;
+
+  const listWidth = Math.min(460, Math.max(350, Math.round(width * 0.38)));
+  function frameOf(pane: number) {
+    if (!split) return { start: 0, end: 0 };
+    return pane < top
+      ? { start: RAIL_WIDTH, width: listWidth }
+      : { start: RAIL_WIDTH + listWidth, end: 0 };
+  }
 
   return render(
     <View className="flex-1 flex-row">
-      <View
-        aria-hidden={covered}
-        className={covered ? 'web:invisible' : ''}
-        style={{ width: split ? listWidth : '100%' }}
+      <Coverable
+        covered={!split && top > 0}
+        style={{ width: split ? RAIL_WIDTH + listWidth : '100%' }}
       >
-        <Beside value={(split && state.routes[1]) || null}>
-          <PaneScope pane="list">{tabs.render()}</PaneScope>
-        </Beside>
-      </View>
-      <View
-        pointerEvents={open ? 'auto' : 'none'}
-        className={
-          split ? 'flex-1 border-s border-edge' : `absolute inset-0 ${open ? '' : 'web:hidden'}`
-        }
-      >
-        <PaneScope pane="detail">
-          <NativeStackView
-            state={state}
-            navigation={navigation}
-            describe={describe}
-            descriptors={{
-              ...descriptors,
-              [tabs.route.key]: { ...tabs, render: () => <NothingOpen /> },
-            }}
-          />
-        </PaneScope>
-      </View>
+        <TabCovered value={split && firstShown > 0}>
+          <Beside value={beside(0)}>
+            <PaneScope pane={0}>{tabs.render()}</PaneScope>
+          </Beside>
+        </TabCovered>
+      </Coverable>
+      {panes.map((routes, pane) => {
+        const opener = descriptors[panes[pane - 1]?.at(-1)?.key ?? ''];
+        if (!opener) return null;
+        // An empty pane is kept, for a screen to slide into or out of.
+        const empty = routes.length === 0;
+        const drawn = !empty || (split && top === 0);
+        return (
+          <Coverable
+            key={opener.route.key}
+            covered={pane < firstShown}
+            pointerEvents={empty ? 'none' : 'auto'}
+            className={`absolute inset-y-0 border-edge ${split && pane >= top ? 'border-s' : ''} ${drawn ? '' : 'web:hidden'}`}
+            style={frameOf(pane)}
+          >
+            <PaneScope pane={pane}>
+              <PaneStack
+                {...{ state, navigation, describe, descriptors, routes }}
+                opener={{ ...opener, options: tabs.options }}
+                beside={beside(pane)}
+              />
+            </PaneScope>
+          </Coverable>
+        );
+      })}
     </View>,
   );
 }

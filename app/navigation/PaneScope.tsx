@@ -1,4 +1,4 @@
-import type { ContextType, PropsWithChildren } from 'react';
+import type { PropsWithChildren } from 'react';
 import { Pane } from '@/hooks/useLayout';
 import { PostActions, useBuildPostActions } from '@/hooks/usePostActions';
 
@@ -7,10 +7,7 @@ function Actions({ children }: PropsWithChildren) {
 }
 
 /** Tells screens which pane they are in, and gives their cards actions that open things from there. */
-export function PaneScope({
-  pane,
-  children,
-}: PropsWithChildren<{ pane: ContextType<typeof Pane> }>) {
+export function PaneScope({ pane, children }: PropsWithChildren<{ pane: number }>) {
   return (
     <Pane value={pane}>
       <Actions>{children}</Actions>

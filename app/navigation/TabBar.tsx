@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { Badge } from '@/components/ui/Badge';
@@ -11,6 +12,7 @@ import { useUnreadRows } from '@/hooks/useFeed';
 import { useGo, type TabName } from '@/hooks/useGo';
 import { useRoomy, useTabBarFrame, useWide } from '@/hooks/useLayout';
 import { useUnreadMessages } from '@/hooks/useUnreadMessages';
+import { TabCovered } from './Coverable';
 
 export const RAIL_WIDTH = 80;
 
@@ -62,6 +64,7 @@ function Tab({ name, active, unread, onPress }: TabProps) {
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const go = useGo();
   const wide = useWide();
+  const covered = use(TabCovered);
   const roomy = useRoomy();
   const frame = useTabBarFrame();
   const unread: Partial<Record<TabName, number>> = {
@@ -75,7 +78,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
     if (name === 'Settings' && !wide) return null;
     const active = index === state.index;
     const press = () =>
-      active
+      active && !covered
         ? navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true })
         : go(name);
     return <Tab key={key} name={name} active={active} unread={unread[name] ?? 0} onPress={press} />;

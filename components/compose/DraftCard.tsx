@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useDraftActions } from '@/hooks/useDraftActions';
 import { useGo } from '@/hooks/useGo';
 import { useNow } from '@/hooks/useNow';
+import { useOpenBeside } from '@/hooks/usePanes';
 import { stageOf } from '@/lib/compose/draft';
 import type { Draft } from '@/lib/compose/types';
 import { formatAge } from '@/locales/format';
@@ -30,11 +31,13 @@ export function DraftCard({ draft }: { draft: Draft }) {
   const { id, conversationId, replyToId, text, photos } = draft;
   const stage = stageOf(draft);
   const kind = conversationId ? 'message' : replyToId ? 'reply' : 'post';
+  const editing = useOpenBeside('Compose')?.draft === id;
+  const selected = useOpenBeside('Conversation')?.id === conversationId || editing;
   const open = () =>
     conversationId ? go('Conversation', { id: conversationId }) : go('Compose', { draft: id });
 
   return (
-    <Card testID="draft" className="mb-2 gap-1 p-3">
+    <Card testID="draft" selected={selected} className="mb-2 gap-1 p-3">
       <View className="flex-row items-center ps-2">
         <View className="flex-1 flex-row flex-wrap items-center gap-2">
           <Chip {...STAGES[stage]} label={t(`compose.drafts.stages.${stage}`)} />
@@ -47,12 +50,14 @@ export function DraftCard({ draft }: { draft: Draft }) {
           variant="plain"
           icon="trash-outline"
           label={t('compose.drafts.discard')}
-          disabled={stage === 'sending'}
+          // An open editor would save the draft again, without its photos.
+          disabled={stage === 'sending' || selected}
           onPress={() => void discard(id)}
         />
       </View>
       <Tap
         label={text ? null : t('common.edit')}
+        aria-current={selected}
         onPress={open}
         className="min-h-11 justify-center gap-2 px-2 pb-2"
       >

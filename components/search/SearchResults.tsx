@@ -7,7 +7,7 @@ import { readSearch } from '@/lib/search/query';
 import { matchRanges } from '@/lib/words/matcher';
 import { describeFailure } from '@/locales/failures';
 import { useRunSearchMutation, useSearchResultsQuery } from '@/store/search';
-import { LivePost } from '../post/LivePost';
+import { ColumnPost } from '../post/ColumnPost';
 import { RetryBanner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -64,11 +64,7 @@ export function SearchResults({ text }: { text: string }) {
         onRefresh={() => void run({ text, direction: 'newer' })}
         ListHeaderComponent={<SearchShortcuts terms={terms} />}
         ListFooterComponent={<View>{end}</View>}
-        renderItem={({ item }) => (
-          <View className="w-full max-w-2xl self-center">
-            <LivePost post={item} highlights={matchRanges(item, terms)} />
-          </View>
-        )}
+        renderItem={({ item }) => <ColumnPost post={item} highlights={matchRanges(item, terms)} />}
       />
     </>
   );

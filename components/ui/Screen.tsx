@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReturnToWelcome, useOnline } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
-import { Pane, useWide } from '@/hooks/useLayout';
+import { useInTab, useWide } from '@/hooks/useLayout';
+import { Beside } from '@/hooks/usePanes';
 import { Banner } from './Banner';
 import { Glass } from './Glass';
 import { IconButton } from './IconButton';
@@ -46,11 +47,12 @@ function ConnectionStrip() {
 export function Screen({ title, named, subtitle, leading, actions, children }: Props) {
   const { t } = useTranslation();
   const go = useGo();
-  const pane = use(Pane);
+  const inTab = useInTab();
+  const besideDetail = use(Beside) !== null;
   const { top } = useSafeAreaInsets();
   const wide = useWide();
-  const heading = useScreenFocus(pane === 'detail');
-  const exit = leading ?? (pane === 'detail' ? 'back' : 'none');
+  const heading = useScreenFocus(!inTab);
+  const exit = leading ?? (inTab ? 'none' : 'back');
   return (
     <View className="screen flex-1 bg-page">
       <View className="border-b border-edge" style={{ paddingTop: top }}>
@@ -82,7 +84,7 @@ export function Screen({ title, named, subtitle, leading, actions, children }: P
           {actions}
         </View>
       </View>
-      {(pane === 'list' || !wide) && <ConnectionStrip />}
+      {(inTab || besideDetail || !wide) && <ConnectionStrip />}
       <View className="flex-1">{children}</View>
     </View>
   );
