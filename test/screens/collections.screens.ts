@@ -43,6 +43,9 @@ test('collections', async ({ page, shoot, network }) => {
   await shoot('editor');
   await page.getByTestId('highlight').last().scrollIntoViewIfNeeded();
   await shoot('preview');
+  await press('Close');
+  await shoot('discard');
+  await press('Cancel');
   await press('Save');
   await expect(page.getByText(/^Matched/).first()).toBeVisible();
   await shoot('detail');
@@ -55,6 +58,8 @@ test('collections', async ({ page, shoot, network }) => {
     .getByText(/^Matched/)
     .first()
     .click();
+  await expect(page.getByTestId('snapshot')).toBeVisible();
+  await shoot('opened');
   await press('Add to collection');
   await expect(page.getByRole('checkbox', { checked: true })).toHaveCount(1);
   await shoot('assign');
@@ -62,6 +67,7 @@ test('collections', async ({ page, shoot, network }) => {
   await page.goto('/collections');
   await page.getByTestId('collection').filter({ hasText: 'Code and coffee' }).click();
   await press('More options');
+  await shoot('menu');
   await press('Delete');
   await shoot('delete');
   await press('Delete its gathered posts too');
@@ -72,6 +78,13 @@ test('collections', async ({ page, shoot, network }) => {
   await shoot('offer');
   await press('Add them');
   await expect(page.getByText('Matched coffee').first()).toBeVisible();
+
+  await page.goto('/diary');
+  await page.getByRole('radio', { name: 'By collection' }).click();
+  await shoot('choose-filter');
+  await page.goto('/settings/transfer');
+  await page.getByRole('button', { name: 'Export a collection' }).click();
+  await shoot('choose-export');
 
   await page.goto('/settings/background');
   await expect(page.getByText('No run yet')).toBeVisible();

@@ -1,6 +1,5 @@
-import { card, expect, goOffline, signIn, test } from '../support/browser/screens';
+import { button, card, expect, goOffline, signIn, test } from '../support/browser/screens';
 
-const button = (scope, name) => scope.getByRole('button', { name, exact: true });
 const field = (page) => page.getByRole('textbox', { name: 'Post text' });
 
 test('writing a post, a refused reply, and the drafts they leave', async ({
@@ -15,6 +14,7 @@ test('writing a post, a refused reply, and the drafts they leave', async ({
     place: network.addPlace({ name: 'Holy Island', ...point }),
     text: 'Is the causeway clear yet?',
   });
+  network.addPost({ place: network.addPlace({ name: 'Beal', ...point }), text: 'Waiting it out.' });
   await context.grantPermissions(['geolocation']);
   await context.setGeolocation(point);
   await signIn(page, 'selfServe');
@@ -37,6 +37,9 @@ test('writing a post, a refused reply, and the drafts they leave', async ({
   await (await chooser).setFiles(files);
   await expect(button(page, 'Describe photo 2')).toBeVisible();
   await shoot('post');
+  await page.getByTestId('place').getByRole('button').click();
+  await shoot('places');
+  await button(page, 'Cancel').click();
   await button(page, 'Describe photo 1').click();
   await page.getByRole('textbox', { name: 'Alt text' }).fill('Poles marking a path over wet sand');
   await shoot('alt-text');
@@ -59,6 +62,11 @@ test('writing a post, a refused reply, and the drafts they leave', async ({
   await button(page, 'Review').click();
   await expect(page.getByTestId('draft').first()).toBeVisible();
   await shoot('drafts');
+  await page.getByTestId('draft').getByText('Crossed the sands').click();
+  await expect(field(page)).toBeVisible();
+  await shoot('draft-opened');
+  await button(page, 'Discard').click();
+  await shoot('discard');
 });
 
 test('a blank post, and one too long with no location', async ({ page, shoot }) => {
@@ -70,4 +78,14 @@ test('a blank post, and one too long with no location', async ({ page, shoot }) 
   await page.getByRole('switch', { name: 'Location' }).click();
   await expect(page.getByText('Location off')).toBeVisible();
   await shoot('too-long');
+});
+
+test('deleting a post', async ({ page, network, shoot }) => {
+  const { id } = network.addPost({ author: network.logins.full.handle, text: 'Too hasty.' });
+  await signIn(page);
+  await page.goto(`/post/${id}`);
+  await button(page.getByTestId('opened-post'), 'Post options').click();
+  await button(page, 'Delete post').click();
+  await expect(page.getByText('Delete this post?')).toBeVisible();
+  await shoot('delete');
 });

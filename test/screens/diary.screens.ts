@@ -4,7 +4,7 @@ import { card, expect, signIn, swipe, test } from '../support/browser/screens';
 
 test.use({ networkOptions: { world: 'empty' } });
 
-test('diary', async ({ page, network, shoot }) => {
+test('diary', async ({ page, network, shoot, shootSheet }) => {
   network.addUser({ handle: 'ines_clay', name: 'Inês Barros' });
   network.addUser({ handle: 'tomwalks', name: 'Tom Okafor' });
   network.addPost({
@@ -22,6 +22,7 @@ test('diary', async ({ page, network, shoot }) => {
   await openDiary(page);
   await expect(page.getByText('Swipe right on any post')).toBeVisible();
   await shoot('empty');
+  await shootSheet('menu', button(page, 'More options'));
 
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await page.clock.setSystemTime(subYears(Date.now(), 1));
@@ -42,6 +43,12 @@ test('diary', async ({ page, network, shoot }) => {
   await expect(page.getByTestId('annotation')).toHaveCount(2);
   await page.getByTestId('snapshot').getByText('@ines_clay').hover();
   await shoot('entry');
+  await shootSheet('delete-note', button(page, 'Delete note'));
+  await shootSheet('delete-photo', button(page, 'Delete photo'));
+  await shootSheet('photo', button(page, 'View photo'));
+  await button(page, 'Edit photo').click();
+  await shoot('caption');
+  await button(page, 'Cancel').click();
 
   await button(page, 'Add note').click();
   await page
@@ -49,9 +56,8 @@ test('diary', async ({ page, network, shoot }) => {
     .fill('Ask her how slowly she cools it');
   await expect(button(page, 'Save')).toBeInViewport();
   await shoot('writing');
-  await button(page, 'Delete entry').click();
-  await shoot('delete');
-  await button(page.getByRole('dialog'), 'Cancel').click();
+  await shootSheet('discard', button(page, 'Cancel'));
+  await shootSheet('delete', button(page, 'Delete entry'));
 
   await page.goto('/diary');
   await expect(button(page, 'On this day')).toBeVisible();

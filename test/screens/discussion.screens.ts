@@ -58,6 +58,23 @@ test('a post with no replies', async ({ page, network, shoot }) => {
   await shoot('no-replies');
 });
 
+test('a video', async ({ page, network, shoot }) => {
+  const { id } = network.addPost({ author: 'bea_grows', text: 'The tide, turning.', video: true });
+  const still = page.getByTestId('opened-post').getByTestId('post-media');
+  const lift = network.fail('video', { status: 404 });
+  await signIn(page);
+  await page.goto(`/post/${id}`);
+  await still.click();
+  await expect(page.getByText("This video can't be played here")).toBeVisible();
+  await shoot('video-failed');
+  await page.keyboard.press('Escape');
+  lift();
+  await still.click();
+  await expect(page.locator('video')).toHaveJSProperty('paused', false);
+  await page.locator('video').evaluate((video) => video.pause());
+  await shoot('video');
+});
+
 test('search', async ({ page, shoot }) => {
   await signIn(page);
   await page.goto('/search');
@@ -67,6 +84,13 @@ test('search', async ({ page, shoot }) => {
   await page.keyboard.press('Enter');
   await expect(page.getByTestId('highlight').first()).toBeVisible();
   await shoot('search-results');
+  await card(page)
+    .filter({ has: page.getByTestId('highlight') })
+    .first()
+    .click({ position: { x: 150, y: 20 } });
+  await expect(page.getByTestId('opened-post')).toBeVisible();
+  await shoot('search-opened');
+  await page.goBack();
   await page.getByRole('button', { name: 'Clear' }).click();
   await expect(page.getByText('Recent searches')).toBeVisible();
   await shoot('search-recent');

@@ -1,4 +1,4 @@
-import { expect, shown, signIn, test } from '../support/browser/screens';
+import { button, expect, shown, signIn, test } from '../support/browser/screens';
 
 test('welcome', async ({ page, shoot }) => {
   await page.goto('/');
@@ -11,12 +11,11 @@ test('welcome', async ({ page, shoot }) => {
   await shoot('incomplete');
 });
 
-test('leaving', async ({ page, network, shoot }) => {
+test('leaving', async ({ page, network, shoot, shootSheet }) => {
   await signIn(page);
   await page.goto('/settings');
-  await page.getByRole('button', { name: 'Delete local data' }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
-  await shoot('delete-local-data');
+  await shootSheet('sign-out', button(page, 'Sign out'));
+  await shootSheet('delete-local-data', button(page, 'Delete local data'));
 
   network.revokeTokens();
   await page.goto('/messages');

@@ -1,3 +1,4 @@
+import { leaveOffAt } from '../support/browser/feed';
 import { expect, signIn, test } from '../support/browser/screens';
 
 const HALF_DONE = {
@@ -39,4 +40,12 @@ test('first sync', async ({ page, shoot }) => {
   await page.getByRole('tab', { name: 'Diary' }).click();
   await expect(page.getByText('Fetching your diary: 42%')).toBeVisible();
   await shoot('firstSync');
+});
+
+test('the place that another device reached', async ({ page, network, openDevice, shoot }) => {
+  network.addPosts(40, (n) => ({ author: 'odile_clay', text: `Firing number ${n}.` }));
+  await leaveOffAt(await openDevice(), 'number 20.');
+  await signIn(page);
+  await expect(page.getByRole('button', { name: /^Continue/ })).toBeVisible();
+  await shoot('continue');
 });

@@ -45,6 +45,7 @@ test('export and import', async ({ page, network, shoot }, info) => {
   await shoot('refused');
   await button(page, 'Done').click();
   await button(page, 'Import an X archive').click();
+  await shoot('archive');
   await chooseZip(page, 'Posts and likes', archive);
   await finished('Import finished');
   await shoot('imported');

@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import { card } from './actions';
+import { button, card, signIn } from './actions';
 
 export const press = (
   page: Page,
@@ -44,4 +44,17 @@ export async function applyFilters(page: Page, ...switches: string[]) {
   await press(page, 'Filters');
   for (const name of switches) await press(page, name, 'switch');
   await press(page, 'Apply');
+}
+
+/** Signs in, reads down to this text, and syncs that place. */
+export async function leaveOffAt(page: Page, text: string) {
+  await signIn(page);
+  await card(page).first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 400);
+    await expect(card(page, text)).toBeInViewport({ ratio: 1, timeout: 200 });
+  }).toPass({ intervals: [0] });
+  await button(page, 'Settings').click();
+  await button(page, 'Sync now').click();
+  await expect(button(page, 'Sync now')).toBeEnabled();
 }

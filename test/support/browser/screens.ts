@@ -62,4 +62,15 @@ export const test = base.extend({
       await settle(page);
     });
   },
+
+  /** Presses a control, shoots the sheet that it opens, and closes that. */
+  async shootSheet({ page, shoot }, use) {
+    await use(async (name, control) => {
+      await control.click();
+      await expect(page.getByRole('dialog')).toBeVisible();
+      await shoot(name);
+      await page.keyboard.press('Escape');
+      await expect(page.getByRole('dialog')).toBeHidden();
+    });
+  },
 });
