@@ -1,19 +1,23 @@
 import { getTableColumns, sql, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { encodeColumn } from './cells';
 import type { Transaction } from './database';
 
 // Lists travel to SQLite as one JSON parameter. The statement's text is then the same for any
 // length, so it is prepared once, and SQLite's limit on parameters never applies.
 
-export const isAmong = (column: SQLWrapper, values: readonly (string | number)[]): SQL =>
-  sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+type Values = readonly (string | number)[];
 
-// A JSON column is nested as it is: as a string, it would be escaped and unescaped on the way.
-const toCell = (column: SQLiteColumn, value: unknown) =>
-  value == null || column.dataType === 'json' ? value : column.mapToDriverValue(value);
+export const selectEach = (values: Values) =>
+  sql`select value from json_each(${JSON.stringify(values)})`;
 
-const fromCell = (column: SQLiteColumn, index: number) =>
-  column.dataType === 'json' ? `nullif(cells -> ${index}, 'null')` : `cells ->> ${index}`;
+export const isAmong = (column: SQLWrapper, values: Values): SQL =>
+  sql`${column} in (${selectEach(values)})`;
+
+/** A JSON column takes its value, which is never a bare string, or the text of its value. */
+type Insert<Table extends SQLiteTable, Row = Table['$inferInsert']> = {
+  [Key in keyof Row]: Row[Key] | (Row[Key] extends object ? string : never);
+};
 
 /**
  * Inserts rows in one statement. Every row must have the first row's keys. A row that is already
@@ -22,7 +26,7 @@ const fromCell = (column: SQLiteColumn, index: number) =>
 export async function insertMany<Table extends SQLiteTable>(
   tx: Transaction,
   table: Table,
-  rows: readonly Table['$inferInsert'][],
+  rows: readonly Insert<Table>[],
   update: readonly (keyof Table['$inferInsert'] & string)[] = [],
 ): Promise<void> {
   const [first] = rows;
@@ -30,17 +34,20 @@ export async function insertMany<Table extends SQLiteTable>(
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table)).filter(
     ([key]) => key in first,
   );
-  const values = rows.map((row: Record<string, unknown>) =>
-    columns.map(([key, column]) => toCell(column, row[key])),
-  );
+  const cellsOf = (key: string) => rows.map((row: Record<string, unknown>) => row[key]);
+  const encoded = columns.map(([key, column], at) => encodeColumn(column, at, cellsOf(key)));
+  const values = rows.map((_, row) => encoded.map(({ cells }) => cells[row]));
   const quoted = (key: string) => `"${key}"`;
   const names = columns.map(([key]) => quoted(key)).join();
-  const fields = columns.map(([, column], index) => fromCell(column, index)).join();
+  const fields = sql.join(
+    encoded.map(({ field }) => field),
+    sql`,`,
+  );
   const changes = update.map((key) => `${quoted(key)} = excluded.${quoted(key)}`).join();
   // The offset keeps SQLite from merging the selects, and so rendering a row once for each cell.
   await tx.run(
     sql`insert into ${table} (${sql.raw(names)})
-        select ${sql.raw(fields)} from (
+        select ${fields} from (
           select jsonb(value) as cells from json_each(${JSON.stringify(values)}) limit -1 offset 0
         ) as given where true
         on conflict do ${sql.raw(changes ? `update set ${changes}` : 'nothing')}`,
@@ -51,9 +58,19 @@ export async function insertMany<Table extends SQLiteTable>(
 export function putMany<Table extends SQLiteTable>(
   tx: Transaction,
   table: Table,
-  rows: readonly Table['$inferInsert'][],
+  rows: readonly Insert<Table>[],
 ): Promise<void> {
   const columns = Object.entries<SQLiteColumn>(getTableColumns(table));
   const changeable = columns.flatMap(([key, column]) => (column.primary ? [] : key));
   return insertMany(tx, table, rows, changeable);
+}
+
+/** Deletes from a table that is nearly always empty, and then spares SQLite reading the ids. */
+export async function deleteIfAny(
+  tx: Transaction,
+  table: SQLiteTable & { id: SQLiteColumn },
+  ids: readonly string[],
+) {
+  const some = await tx.values(sql`select 1 from ${table} limit 1`);
+  if (some.length > 0) await tx.delete(table).where(isAmong(table.id, ids));
 }

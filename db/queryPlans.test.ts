@@ -121,7 +121,7 @@ async function sampleCalls(account) {
 }
 
 /** These only build a part of another's statement, or take any table. */
-const PARTS = ['passes', 'insertMany', 'putMany'];
+const PARTS = ['passes', 'insertMany', 'putMany', 'deleteIfAny'];
 
 test('the search for queries finds them', () => {
   expect(QUERIES.length).toBeGreaterThan(120);

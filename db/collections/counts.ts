@@ -23,13 +23,16 @@ const countAmong = (tx: Transaction, postIds: readonly string[]) =>
 /**
  * Runs a write to these posts' entries or items, and moves the collections' counts to match.
  * Both matter: sync can bring an item before its entry, or delete an entry and not its item.
+ * `allNew` says that none of the rows is there yet, so that nothing was counted before.
  */
 export async function keepingCounts(
   tx: Transaction,
   postIds: readonly string[],
   write: () => PromiseLike<unknown>,
+  { allNew = false } = {},
 ): Promise<void> {
-  const changes = new Map((await countAmong(tx, postIds)).map(({ id, posts }) => [id, -posts]));
+  const before = allNew ? [] : await countAmong(tx, postIds);
+  const changes = new Map(before.map(({ id, posts }) => [id, -posts]));
   await write();
   for (const { id, posts } of await countAmong(tx, postIds))
     changes.set(id, (changes.get(id) ?? 0) + posts);

@@ -1,4 +1,5 @@
-import { insertMany, isAmong, putMany } from '../bulk';
+import { sql } from 'drizzle-orm';
+import { isAmong, putMany, selectEach } from '../bulk';
 import { keepingCounts } from '../collections/counts';
 import type { Transaction } from '../database';
 import { annotations, entries, type Annotation, type Entry } from '../schema/diary';
@@ -19,26 +20,28 @@ const pictureKeysOf = (rows: readonly Pick<Entry, 'pictures'>[]) =>
 const photoKeysOf = (rows: readonly Pick<Annotation, 'imageSyncKey'>[]) =>
   rows.flatMap((row) => row.imageSyncKey ?? []);
 
-async function touchEntries(tx: Transaction, entryIds: readonly string[]) {
-  await insertMany(
-    tx,
-    searchBacklog,
-    entryIds.map((entryId) => ({ entryId })),
-  );
-  await relistAnnotated(tx, entryIds);
+async function touchEntries(tx: Transaction, entryIds: readonly string[], { allNew = false } = {}) {
+  await tx.run(sql`insert or ignore into ${searchBacklog} ${selectEach(entryIds)}`);
+  await relistAnnotated(tx, entryIds, { allNew });
   tx.announce('entry', entryIds);
   tx.announce('diary');
 }
 
+/** Sync gives snapshots as the JSON text that they came in. */
+export type EntryToPut = Omit<Entry, 'postSnapshot'> & {
+  postSnapshot: Entry['postSnapshot'] | string;
+};
+
 /** Inserts or replaces whole entries, tombstones included. The caller decides who wins. */
-export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
+export async function putEntries(tx: Transaction, rows: readonly EntryToPut[]) {
   if (rows.length === 0) return;
   const replaced = await tx
     .select({ id: entries.id, deleted: entries.deleted, pictures: entries.pictures })
     .from(entries)
     .where(isAmong(entries.id, idsOf(rows)));
   const postIds = rows.map((row) => row.postId);
-  await keepingCounts(tx, postIds, () => putMany(tx, entries, rows));
+  const allNew = replaced.length === 0;
+  await keepingCounts(tx, postIds, () => putMany(tx, entries, rows), { allNew });
   await moveDiaryCount(tx, replaced, rows);
   await trackImages(
     tx,
@@ -47,7 +50,7 @@ export async function putEntries(tx: Transaction, rows: readonly Entry[]) {
       pictures.map(({ key, url, size }) => ({ key, sourceUrl: url, size, uploaded: !unsent })),
     ),
   );
-  await touchEntries(tx, idsOf(rows));
+  await touchEntries(tx, idsOf(rows), { allNew });
   tx.announce('marks', postIds);
   if (rows.some((row) => row.unsent)) tx.announce('unsent');
 }

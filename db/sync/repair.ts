@@ -1,6 +1,6 @@
 import { and, eq, exists, gt, inArray, lte, not, sql, type SQL } from 'drizzle-orm';
 import type { Writer } from '@/lib/records';
-import { isAmong } from '../bulk';
+import { deleteIfAny } from '../bulk';
 import type { Transaction } from '../database';
 import { annotations, entries } from '../schema/diary';
 import { unconfirmedRecords } from '../schema/sync';
@@ -33,7 +33,7 @@ export async function beginFullPull(tx: Transaction) {
 }
 
 export async function confirm(tx: Transaction, ids: readonly string[]) {
-  await tx.delete(unconfirmedRecords).where(isAmong(unconfirmedRecords.id, ids));
+  await deleteIfAny(tx, unconfirmedRecords, ids);
 }
 
 async function removeClean(tx: Transaction, kind: Kind, where: SQL | undefined) {

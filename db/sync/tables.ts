@@ -1,8 +1,14 @@
 import { sql } from 'drizzle-orm';
-import { isAmong, putMany } from '../bulk';
+import { deleteIfAny, putMany } from '../bulk';
 import { putCollections, putItems, removeCollections, removeItems } from '../collections/write';
 import type { Transaction } from '../database';
-import { putAnnotations, putEntries, removeAnnotations, removeEntries } from '../diary/write';
+import {
+  putAnnotations,
+  putEntries,
+  removeAnnotations,
+  removeEntries,
+  type EntryToPut,
+} from '../diary/write';
 import { collectionItems, collections } from '../schema/collections';
 import { annotations, entries } from '../schema/diary';
 import { devicePlaces, foreignRecords } from '../schema/sync';
@@ -24,12 +30,16 @@ export type Rows = { [K in Kind]: (typeof TABLES)[K]['$inferSelect'] };
 /** A row of any table that syncs. */
 export type LocalRecord<K extends Kind = Kind> = { [P in K]: { kind: P; row: Rows[P] } }[K];
 
+export type RowsToPut = Omit<Rows, 'entry'> & { entry: EntryToPut };
+
+export type PulledRecord = { [K in Kind]: { kind: K; row: RowsToPut[K] } }[Kind];
+
 // SQLite picks a partial index only for a literal condition, not for a bound parameter.
 export const isUnsent = (kind: Kind) => sql`${TABLES[kind].unsent} = 1`;
 export const isTombstone = (kind: Kind) => sql`${TABLES[kind].deleted} = 1`;
 
 interface Writes<K extends Kind> {
-  put(tx: Transaction, rows: readonly Rows[K][]): Promise<void>;
+  put(tx: Transaction, rows: readonly RowsToPut[K][]): Promise<void>;
   remove(tx: Transaction, ids: readonly string[]): Promise<void>;
 }
 
@@ -40,9 +50,7 @@ function plainWrites(kind: 'place' | 'foreign'): Writes<typeof kind> {
       await putMany(tx, table, rows);
       tx.announce('sync');
     },
-    async remove(tx, ids) {
-      await tx.delete(table).where(isAmong(table.id, ids));
-    },
+    remove: (tx, ids) => deleteIfAny(tx, table, ids),
   };
 }
 

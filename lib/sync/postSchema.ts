@@ -40,7 +40,8 @@ export const postSchema: z.ZodMiniType<Post> = z.object({
   conversationId: z.string(),
   inReplyToId: optionalText,
   quotedId: optionalText,
-  quoted: z.nullable(z.lazy(() => postSchema)),
+  // With `z.lazy` the schema would be a cycle, which cannot be compiled.
+  quoted: z.nullable(z.custom<Post>((quoted) => z.validate(postSchema, quoted))),
   repost: z.nullable(z.object({ id: z.string(), by: author, createdAt: z.number() })),
   likeCount: z.number(),
   repostCount: z.number(),

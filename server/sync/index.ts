@@ -10,8 +10,8 @@ import { purge } from './purge';
 import { push } from './push';
 
 const PURGE_EVERY_MS = millisecondsInHour;
-/** At the default level, compressing a page takes longer than reading it. */
-const FAST_GZIP = { zlibOptions: { level: 2 } };
+/** At the default level, compressing a page takes longer than reading it. Small chunks slow the reader. */
+const FAST_GZIP = { zlibOptions: { level: 2, chunkSize: 128 * 1024 } };
 
 export const syncRoutes: FastifyPluginAsync<Backend> = async (app, shared) => {
   const backend = { ...shared, startedAt: shared.now() };

@@ -2,21 +2,23 @@ import type { Transaction } from '@/db/database';
 import { uploadAgain } from '@/db/sync/images';
 import { beginFullPull, confirm, endFullPull, markLost, repair } from '@/db/sync/repair';
 import { fullPullProgress, syncCursor } from '@/db/sync/state';
-import { KINDS, WRITES, type Kind, type LocalRecord, type Rows } from '@/db/sync/tables';
+import { KINDS, WRITES, type Kind, type PulledRecord, type RowsToPut } from '@/db/sync/tables';
 import { heldEntries } from '@/db/sync/unsent';
 import { acknowledge, readVersions } from '@/db/sync/versions';
 import type { Writer } from '@/lib/records';
 import { isNewer, type Page } from '@/protocol/sync';
 
 export interface ReadPage extends Omit<Page, 'records'> {
-  records: LocalRecord[];
+  records: PulledRecord[];
   /** This device has never had one before. */
   first: boolean;
 }
 
 /** A clean record takes the server's version. An unsent one is kept only if it is newer. */
-async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly LocalRecord[]) {
-  const rows = records.flatMap((record) => (record.kind === kind ? [record.row as Rows[K]] : []));
+async function merge<K extends Kind>(tx: Transaction, kind: K, records: readonly PulledRecord[]) {
+  const rows = records
+    .filter((record) => record.kind === kind)
+    .map(({ row }) => row as RowsToPut[K]);
   if (rows.length === 0) return;
   const ids = rows.map((row) => row.id);
   const versions = await readVersions(tx, kind, ids);

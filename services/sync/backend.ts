@@ -1,5 +1,6 @@
 import type * as z from 'zod/mini';
 import { FailureError, type Failure } from '@/lib/failure';
+import { compiled } from '@/lib/sync/compiled';
 import { HOUR, MINUTE, SECOND } from '@/lib/time';
 import { errorReply } from '@/protocol/errors';
 import { ROUTES } from '@/protocol/routes';
@@ -14,6 +15,8 @@ const RECORDS_TIMEOUT_MS = MINUTE;
 const IMAGE_TIMEOUT_MS = 5 * MINUTE;
 const DEFAULT_PAUSE_MS = MINUTE;
 const LONGEST_PAUSE_MS = HOUR;
+
+const fastPageSchema = compiled(pageSchema);
 
 const IMAGE_REFUSALS: Record<number, Refusal['reason']> = {
   400: 'invalid',
@@ -54,7 +57,7 @@ export function connectBackend(context: AccountContext, signal: AbortSignal) {
       const query = new URLSearchParams({ since: since ?? '', device: context.deviceId });
       return read(
         await call(`${ROUTES.pull}?${query}`, { timeoutMs: RECORDS_TIMEOUT_MS }),
-        pageSchema,
+        fastPageSchema(),
       );
     },
 

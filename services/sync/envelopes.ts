@@ -1,6 +1,8 @@
 import * as z from 'zod/mini';
-import type { LocalRecord } from '@/db/sync/tables';
+import type { LocalRecord, PulledRecord } from '@/db/sync/tables';
 import { entryIdOf } from '@/lib/records';
+import { compiled } from '@/lib/sync/compiled';
+import { cutSnapshot } from '@/lib/sync/cutSnapshot';
 import type { Envelope, NumberedEnvelope } from '@/protocol/sync';
 import { BODIES } from './bodies';
 
@@ -8,12 +10,18 @@ import { BODIES } from './bodies';
 
 const BODY_VERSION = 1;
 
-const bodySchema = z.object({
-  version: z.literal(BODY_VERSION),
-  kind: z.keyof(z.object(BODIES)),
-  // Checked once, against the kind's own schema.
-  fields: z.custom<Record<string, unknown>>(),
-});
+const bodyOfKind = <K extends keyof typeof BODIES>(kind: K) =>
+  z.object({ version: z.literal(BODY_VERSION), kind: z.literal(kind), fields: BODIES[kind] });
+
+const bodySchema = compiled(
+  z.discriminatedUnion('kind', [
+    bodyOfKind('collection'),
+    bodyOfKind('entry'),
+    bodyOfKind('annotation'),
+    bodyOfKind('item'),
+    bodyOfKind('place'),
+  ]),
+);
 
 /** A deleted note leaves nothing behind. No other tombstone lacks a body. */
 const DELETED_NOTE = {
@@ -43,34 +51,38 @@ export function toEnvelope(record: LocalRecord): Envelope {
   return { id, updatedAt, device, deleted, mediaKeys: mediaKeysOf(record), body: bodyOf(record) };
 }
 
+/** The fields that a newer release added. */
+function extraOf(fields: Record<string, unknown>, known: object) {
+  const names = Object.keys(fields).filter((name) => !(name in known));
+  return names.length > 0 ? Object.fromEntries(names.map((name) => [name, fields[name]])) : null;
+}
+
 /** Null for a body that this release cannot read. */
-function readBody(body: string) {
+function readBody(id: string, text: string) {
   try {
-    const { kind, fields } = bodySchema.parse(JSON.parse(body));
-    // The fields are used as they came: the parsed copy would lack what a snapshot has gained.
-    const known = BODIES[kind].parse(fields);
-    const unknown = Object.keys(fields).filter((name) => !(name in known));
-    const extra =
-      unknown.length > 0 ? Object.fromEntries(unknown.map((name) => [name, fields[name]])) : null;
-    return { kind, fields, extra };
+    const snapshot = cutSnapshot(text);
+    const body: unknown = snapshot?.parsed ?? JSON.parse(text);
+    // The fields are used as they came: a parsed copy would lack what a snapshot has gained.
+    if (!z.validate(bodySchema(), body)) return null;
+    const { kind, fields } = body;
+    const extra = extraOf(fields, BODIES[kind].shape);
+    if (kind !== 'entry') return { kind, fields, extra };
+
+    // An entry under another post's id would break a constraint, and with it every later pull.
+    if (id !== entryIdOf(fields.postId)) return null;
+    const postSnapshot = snapshot?.text ?? JSON.stringify(fields.postSnapshot);
+    return { kind, fields: Object.assign(fields, { postSnapshot, heldUntil: null }), extra };
   } catch {
     return null;
   }
 }
 
-export function fromEnvelope(envelope: NumberedEnvelope): LocalRecord {
+export function fromEnvelope(envelope: NumberedEnvelope): PulledRecord {
   const { id, updatedAt, device, deleted, seq, mediaKeys, body } = envelope;
-  const read = body === null ? null : readBody(body);
+  const read = body === null ? null : readBody(id, body);
   const clean = { id, updatedAt, device, deleted, seq, unsent: false, extra: read?.extra ?? null };
   if (body === null)
     return { kind: 'annotation', row: { ...DELETED_NOTE, ...clean, deleted: true } };
-
-  // An entry under another post's id would break a constraint, and with it every later pull.
-  if (!read || (read.kind === 'entry' && id !== entryIdOf(String(read.fields.postId))))
-    return { kind: 'foreign', row: { ...clean, mediaKeys, body } };
-
-  return {
-    kind: read.kind,
-    row: Object.assign(read.fields, clean, { heldUntil: null }),
-  } as LocalRecord;
+  if (!read) return { kind: 'foreign', row: { ...clean, mediaKeys, body } };
+  return { kind: read.kind, row: Object.assign(read.fields, clean) } as PulledRecord;
 }

@@ -8,6 +8,7 @@ import { readMarks } from '@/db/marks';
 import { listConversations } from '@/db/messages/read';
 import { listSubmitted } from '@/db/outbox/read';
 import { readProfile } from '@/db/profiles/read';
+import { WRITES } from '@/db/sync/tables';
 import { countUnsent } from '@/db/sync/unsent';
 import { readingPlace } from '@/db/timeline/place';
 import { readFeed } from '@/db/timeline/read';
@@ -18,7 +19,7 @@ import { sqlite } from '@/server/store/sqlite';
 import { openEntry } from '@/services/diary/entry';
 import { readPage } from '@/services/diary/pages';
 import { refreshSession } from '@/services/session/auth';
-import { fromEnvelope, toEnvelope } from '@/services/sync/envelopes';
+import { fromEnvelope } from '@/services/sync/envelopes';
 import { openTestAccount } from '../support/account';
 import { startBackend } from '../support/backend';
 import { createDevice } from '../support/device';
@@ -134,11 +135,15 @@ describe.each(readdirSync(RELEASES_FOLDER))('what %s stored', (version) => {
     expect(await envelopesOf(tablet)).toEqual(await envelopesOf(device.context()));
   });
 
-  test('in sync records is read, and sent on with no field lost', () => {
+  test('in sync records is read, and sent on with no field lost', async () => {
     const records = envelopes.map((envelope) => fromEnvelope({ ...envelope, seq: 1 }));
     const kinds = new Set(records.map(({ kind }) => kind));
     expect(kinds).toEqual(new Set(['collection', 'entry', 'annotation', 'item', 'place']));
-    expect(records.map(toEnvelope).map(opened)).toMatchObject(envelopes.map(opened));
+
+    const fresh = await openTestAccount({ now });
+    for (const { kind, row } of records) await fresh.db.write((tx) => WRITES[kind].put(tx, [row]));
+    const sent = new Map((await envelopesOf(fresh)).map((each) => [each.id, opened(each)]));
+    expect(envelopes.map(({ id }) => sent.get(id))).toMatchObject(envelopes.map(opened));
   });
 
   test('in an export is restored whole', async () => {

@@ -3,6 +3,8 @@ import { DAY, HOUR } from '@/lib/time';
 import { deleteAnnotation } from '@/services/diary/annotations';
 import { archivePost, deleteEntry, undoArchive } from '@/services/diary/archive';
 import { saveCollection } from '@/services/collections/save';
+import { newEntry } from '@/services/diary/newEntry';
+import { toEnvelope } from '@/services/sync/envelopes';
 import { makePost } from '../support/posts';
 import { pushRaw } from '../support/syncCalls';
 import {
@@ -65,9 +67,43 @@ describe('envelopes', () => {
 
   test('any text arrives as it was written', async ({ phone, tablet }) => {
     const note = 'صباح الخير 東京 👨‍👩‍👧 "quoted" \\ <b>\n\n\tend\u2028$1';
-    await keep(phone, 'Kiln', note);
+    await keep(phone, note, note);
+    await keep(phone, '"postSnapshot":{}}}', '"postSnapshot":0}}');
     await sync(phone, tablet);
-    expect(await diaryOf(tablet)).toEqual({ Kiln: [note] });
+    expect(await diaryOf(tablet)).toEqual({
+      [note]: [note],
+      '"postSnapshot":{}}}': ['"postSnapshot":0}}'],
+    });
+  });
+
+  test('an entry is read however its JSON is laid out', async ({ phone, tablet }) => {
+    const layouts = [
+      (body) => JSON.stringify(body),
+      (body) => JSON.stringify(body, null, 2),
+      ({ fields, ...rest }) => JSON.stringify({ fields, ...rest }),
+      (body) => JSON.stringify({ ...body, fields: { postSnapshot: null, ...body.fields } }),
+      (body) => JSON.stringify({ ...body, earlier: { postSnapshot: makePost() } }),
+      (body) => JSON.stringify({ earlier: { postSnapshot: makePost() }, ...body }),
+    ];
+    const entries = layouts.map((_, n) => newEntry(phone, makePost({ text: `Kiln ${n}` }), 'kept'));
+    await pushRaw(
+      phone.session,
+      entries.map((row, n) => {
+        const envelope = toEnvelope({ kind: 'entry', row });
+        return { ...envelope, body: layouts[n](JSON.parse(envelope.body)) };
+      }),
+    );
+    await sync(tablet);
+    const snapshots = (rows) => rows.map((row) => row.postSnapshot);
+    expect(snapshots(await rowsOf(tablet, 'entry'))).toEqual(snapshots(entries));
+  });
+
+  test('an entry whose quoted post is malformed is kept aside', async ({ phone, tablet }) => {
+    const row = newEntry(phone, makePost({ quoted: makePost({ likeCount: 'many' }) }), 'kept');
+    await pushRaw(phone.session, [toEnvelope({ kind: 'entry', row })]);
+    await sync(tablet);
+    expect(await rowsOf(tablet, 'entry')).toEqual([]);
+    expect(await rowsOf(tablet, 'foreign')).toMatchObject([{ id: row.id }]);
   });
 });
 
