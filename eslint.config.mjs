@@ -88,6 +88,12 @@ export default defineConfig(
           selector: `JSXAttribute[name.name=/^(${SPOKEN_PROPS.join('|')})$/] > Literal[value=/[A-Za-z]/]`,
           message: 'Words that people read or hear belong in locales/.',
         },
+        {
+          selector:
+            'JSXOpeningElement:has(> JSXAttribute[name.name="className"]) > JSXAttribute[name.name="style"] > * > ArrayExpression',
+          message:
+            'In a browser NativeWind adds to this array, so old classes stay. Use one object.',
+        },
       ],
     },
   },
