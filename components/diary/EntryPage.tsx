@@ -39,9 +39,10 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
     adding.current = false;
   }
 
-  function addNote() {
-    adding.current = true;
-    setEditor(NEW_NOTE, '');
+  /** An editor at the end would open with its buttons out of sight. */
+  function openEditor(id: string, text: string) {
+    adding.current = id === NEW_NOTE || id === ids.at(-1);
+    setEditor(id, text);
   }
 
   return (
@@ -67,7 +68,7 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
                 <AnnotationCard
                   key={id}
                   annotation={annotation}
-                  onEdit={() => setEditor(id, annotation.body)}
+                  onEdit={() => openEditor(id, annotation.body)}
                 />
               )
             ) : (
@@ -92,7 +93,7 @@ export function EntryPage({ entry }: { entry: OpenedEntry }) {
       {!editing.includes(NEW_NOTE) && (
         <WritingBar
           postId={postId}
-          onAddNote={addNote}
+          onAddNote={() => openEditor(NEW_NOTE, '')}
           onAddPhoto={() => (adding.current = true)}
         />
       )}
