@@ -1,4 +1,4 @@
-import { expect, goOffline, goOnline, signIn, test } from '../support/browser';
+import { expect, goOffline, goOnline, signIn, test, wheelTo } from '../support/browser';
 
 const DAY = 86_400_000;
 const button = (page, name) => page.getByRole('button', { name, exact: true });
@@ -61,17 +61,12 @@ test('a long conversation opens at its end, goes back on request and returns on 
     network.addMessage({ from: 'ben', text: `Line ${count}.` });
   await openFirstConversation(page);
   const line = (text) => page.getByTestId('message').filter({ hasText: text });
-  const scrollUpTo = (target) =>
-    expect(async () => {
-      await page.mouse.wheel(0, -1500);
-      await expect(target).toBeInViewport({ timeout: 200 });
-    }).toPass({ intervals: [0] });
 
   await expect(line('Line 90.')).toBeInViewport();
   await line('Line 90.').hover();
-  await scrollUpTo(button(page, 'Load earlier messages'));
+  await wheelTo(button(page, 'Load earlier messages'), -1500);
   await button(page, 'Load earlier messages').click();
-  await scrollUpTo(line('Line 1.'));
+  await wheelTo(line('Line 1.'), -1500);
   await send(page, 'Caught up');
   await expect(line('Caught up')).toBeInViewport();
 });

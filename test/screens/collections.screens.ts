@@ -1,4 +1,4 @@
-import { expect, signIn, test } from '../support/browser/screens';
+import { button, card, expect, signIn, test } from '../support/browser/screens';
 
 test('collections', async ({ page, shoot, network }) => {
   const press = (name) => page.getByRole('button', { name, exact: true }).click();
@@ -89,4 +89,61 @@ test('collections', async ({ page, shoot, network }) => {
   await page.goto('/settings/background');
   await expect(page.getByText('No run yet')).toBeVisible();
   await shoot('background');
+});
+
+test('a search that waits, fails and is paused', async ({ page, network, shoot }) => {
+  let answer;
+  network.fail('search', { status: 503, delay: new Promise((resolve) => (answer = resolve)) });
+  await signIn(page);
+  await page.goto('/collections/edit?term=saggar');
+  const term = page.getByRole('textbox', { name: 'Add term' });
+  await term.fill('https://example.org,');
+  await expect(page.getByText('Links are not matched')).toBeVisible();
+  await shoot('bad-term');
+  await term.fill('seaweed,');
+  await page.getByRole('radio', { name: 'All' }).click();
+  await page.getByRole('switch', { name: 'Also search network' }).click();
+  await page.getByText('Nothing in your timeline or diary matches').hover();
+  await shoot('no-preview');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Waiting for results')).toBeVisible();
+  await shoot('searching');
+  answer();
+  await expect(page.getByText('The last search of X failed')).toBeVisible();
+  await shoot('search-failed');
+  await button(page, 'Pause').click();
+  await expect(button(page, 'Resume')).toBeVisible();
+  await shoot('paused');
+});
+
+test('a collection filled by hand', async ({ page, network, shoot }) => {
+  network.addPost({ author: 'odile_clay', text: 'Wedge twice as long as you think.' });
+  await signIn(page);
+  for (const action of ['Archive', 'Archived: open in diary'])
+    await button(card(page, 'Wedge twice'), action).click();
+  await button(page, 'Add to collection').click();
+  await expect(page.getByText('You have no collections yet')).toBeVisible();
+  await shoot('assign-first');
+  await page.getByRole('dialog').getByRole('textbox').fill('Advice');
+  await button(page, 'Create').click();
+  await button(page, 'Done').click();
+  await button(page, 'Advice').click();
+  await expect(page.getByText('Added by hand')).toBeVisible();
+  await shoot('by-hand');
+  await button(page, 'Edit collection').click();
+  await expect(page.getByText('Edit its details')).toBeVisible();
+  await shoot('editing');
+});
+
+test('after a background run', async ({ page, network, shoot }) => {
+  await page.clock.install();
+  await signIn(page);
+  await expect(card(page).first()).toBeVisible();
+  await page.goto('/settings/background');
+  await page.getByRole('switch', { name: 'Notifications' }).click();
+  await expect(page.getByText('Notifications are not allowed')).toBeVisible();
+  network.addPost({ author: 'odile_clay' });
+  await page.clock.fastForward('15:00');
+  await expect(page.getByText('1 new post,')).toBeVisible();
+  await shoot('background-ran');
 });

@@ -89,3 +89,28 @@ test('deleting a post', async ({ page, network, shoot }) => {
   await expect(page.getByText('Delete this post?')).toBeVisible();
   await shoot('delete');
 });
+
+test('a place that is not found, and a post that waits', async ({
+  page,
+  context,
+  network,
+  shoot,
+}) => {
+  let answer;
+  network.fail(['search', 'searchAll'], { delay: new Promise((resolve) => (answer = resolve)) });
+  await context.grantPermissions(['geolocation']);
+  await context.setGeolocation({ latitude: 57.6, longitude: -13.7 });
+  await signIn(page);
+  await button(page, 'Compose').click();
+  await field(page).fill('Nothing but gannets.');
+  await page.getByRole('switch', { name: 'Location' }).click();
+  await expect(page.getByText('Finding places nearby')).toBeVisible();
+  await shoot('finding');
+  answer();
+  await expect(page.getByText('will be posted without location')).toBeVisible();
+  await shoot('no-place');
+  await goOffline(page);
+  await button(page, 'Post').click();
+  await expect(page.getByText('1 post is waiting')).toBeVisible();
+  await shoot('queued');
+});

@@ -1,6 +1,7 @@
 import { subYears } from 'date-fns';
-import { addNote, addPhoto, button, openDiary } from '../support/browser/diary';
+import { addNote, addPhoto, button, openDiary, pushOf } from '../support/browser/diary';
 import { card, expect, signIn, swipe, test } from '../support/browser/screens';
+import { breakStorage } from '../support/browser/storage';
 
 test.use({ networkOptions: { world: 'empty' } });
 
@@ -22,6 +23,10 @@ test('diary', async ({ page, network, shoot, shootSheet }) => {
   await openDiary(page);
   await expect(page.getByText('Swipe right on any post')).toBeVisible();
   await shoot('empty');
+  await page.getByRole('radio', { name: 'Has notes' }).click();
+  await expect(page.getByText('No notes yet')).toBeVisible();
+  await shoot('no-notes');
+  await page.getByRole('radio', { name: 'All' }).click();
   await shootSheet('menu', button(page, 'More options'));
 
   await page.getByRole('tab', { name: 'Timeline' }).click();
@@ -47,6 +52,7 @@ test('diary', async ({ page, network, shoot, shootSheet }) => {
   await shootSheet('delete-photo', button(page, 'Delete photo'));
   await shootSheet('photo', button(page, 'View photo'));
   await button(page, 'Edit photo').click();
+  await expect(button(page, 'Save')).toBeInViewport();
   await shoot('caption');
   await button(page, 'Cancel').click();
 
@@ -69,4 +75,40 @@ test('diary', async ({ page, network, shoot, shootSheet }) => {
   await page.getByRole('textbox', { name: 'Search diary' }).fill('street');
   await expect(page.getByText('No matches')).toBeVisible();
   await shoot('no-matches');
+});
+
+test('an entry that another device changes', async ({ page, network, openDevice, shoot }) => {
+  const { id } = network.addPost({ author: 'ines_clay', text: 'The ninth try.', photos: 1 });
+  const other = await openDevice();
+  await signIn(other);
+  const picture = await other.getByTestId('post-media').locator('img').getAttribute('src');
+  for (const action of ['Archive', 'Archived: open in diary']) await button(other, action).click();
+  await addPhoto(other, await (await other.request.get(picture)).body());
+  await pushOf(other, 'imageSyncKey');
+
+  await page
+    .context()
+    .route(`${new URL(other.url()).origin}/media/*`, (route) => route.fulfill({ status: 404 }));
+  await signIn(page);
+  await page.goto(`/diary/${id}`);
+  await page.getByTestId('annotation').hover();
+  await shoot('photo-missing');
+
+  await button(page, 'Add note').click();
+  await page.keyboard.type('Cone ten');
+  await button(other, 'Delete entry').click();
+  await button(other.getByRole('dialog'), 'Delete entry').click();
+  await expect(page.getByText('deleted on another device')).toBeVisible({ timeout: 45_000 });
+  await shoot('deleted-elsewhere');
+});
+
+test('a search ahead of its index', async ({ page, network, shoot }) => {
+  network.addPost({ author: 'ines_clay', text: 'The ninth try.' });
+  await signIn(page);
+  await breakStorage(page, 'failed', 'delete from "search_backlog"');
+  await button(card(page), 'Archive').click();
+  await openDiary(page);
+  await page.getByRole('textbox', { name: 'Search diary' }).fill('ninth');
+  await expect(page.getByText('Search is still reading')).toBeVisible();
+  await shoot('catching-up');
 });

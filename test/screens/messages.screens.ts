@@ -1,6 +1,5 @@
-import { expect, signIn, test } from '../support/browser/screens';
+import { button, expect, goOffline, signIn, test, wheelTo } from '../support/browser/screens';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const conversation = (page, hasText) => page.getByTestId('conversation').filter({ hasText });
 
 test('the inbox and its conversations', async ({ page, network, shoot }) => {
@@ -42,4 +41,20 @@ test('no message access', async ({ page, shoot }) => {
   await page.getByRole('tab', { name: 'Messages' }).click();
   await expect(page.getByText('No message access')).toBeVisible();
   await shoot('no-access');
+});
+
+test('a long conversation, and an answer that waits', async ({ page, network, shoot }) => {
+  const from = network.addUser({ handle: 'tam', name: 'Tam Reyes' });
+  for (let mile = 1; mile <= 90; mile++) network.addMessage({ from, text: `Mile ${mile}.` });
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Messages' }).click();
+  await conversation(page, 'Tam').click();
+  await page.getByTestId('message').getByText('Mile 90.').hover();
+  await wheelTo(button(page, 'Load earlier messages'), -1500);
+  await shoot('earlier');
+  await goOffline(page);
+  await page.getByRole('textbox', { name: 'Message text' }).fill('Stop for tea.');
+  await button(page, 'Send').click();
+  await expect(page.getByText('Queued', { exact: true })).toBeInViewport();
+  await shoot('queued');
 });

@@ -14,6 +14,9 @@ test('read later', async ({ page, network, service, shoot, shootSheet }) => {
   await shoot('failed');
   await page.context().unrouteAll();
   await page.getByRole('button', { name: 'Retry' }).click();
+  await connectReadeck(page, 'my server', 'half a token');
+  await expect(page.getByText('Enter a web address')).toBeVisible();
+  await shoot('invalid');
   await connectReadeck(page, service.url, 'wrong');
   await expect(page.getByText('The service refused the token')).toBeVisible();
   await shoot('refused');

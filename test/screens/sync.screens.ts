@@ -1,5 +1,5 @@
 import { leaveOffAt } from '../support/browser/feed';
-import { expect, signIn, test } from '../support/browser/screens';
+import { button, card, expect, goOffline, signIn, test } from '../support/browser/screens';
 
 const HALF_DONE = {
   records: [],
@@ -40,6 +40,9 @@ test('first sync', async ({ page, shoot }) => {
   await page.getByRole('tab', { name: 'Diary' }).click();
   await expect(page.getByText('Fetching your diary: 42%')).toBeVisible();
   await shoot('firstSync');
+  await goOffline(page);
+  await expect(page.getByText('The rest arrives when')).toBeVisible();
+  await shoot('firstSync-offline');
 });
 
 test('the place that another device reached', async ({ page, network, openDevice, shoot }) => {
@@ -48,4 +51,18 @@ test('the place that another device reached', async ({ page, network, openDevice
   await signIn(page);
   await expect(page.getByRole('button', { name: /^Continue/ })).toBeVisible();
   await shoot('continue');
+});
+
+test('changes that wait', async ({ page, shoot, shootSheet }) => {
+  await page.context().route('**/sync/pull*', () => {});
+  await signIn(page);
+  await page.getByRole('tab', { name: 'Diary' }).click();
+  await expect(page.getByText('Looking for anything')).toBeVisible();
+  await shoot('looking');
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await button(card(page).first(), 'Archive').click();
+  await button(page, 'Settings').click();
+  await expect(page.getByText('1 change waiting')).toBeVisible();
+  await shoot('waiting');
+  await shootSheet('would-be-lost', button(page, 'Delete local data'));
 });

@@ -1,5 +1,14 @@
-import { applyFilters, press, scrollBy } from '../support/browser/feed';
-import { expect, goOffline, signIn, swipe, test } from '../support/browser/screens';
+import { applyFilters, press, scrollBy, scrollTo } from '../support/browser/feed';
+import {
+  button,
+  card,
+  expect,
+  goOffline,
+  shown,
+  signIn,
+  swipe,
+  test,
+} from '../support/browser/screens';
 
 test('the timeline', async ({ page, shoot }) => {
   await signIn(page);
@@ -64,4 +73,27 @@ test.describe('with nothing to read', () => {
     await expect(page.getByText('All filtered out')).toBeVisible();
     await shoot('filtered-out');
   });
+});
+
+test('the less usual posts, and mentions', async ({ page, network, shoot }) => {
+  const gone = network.addPost({ author: 'bea_grows' });
+  const original = network.addPost({
+    author: network.addUser({ handle: 'tam', name: 'Tam Reyes', followed: false }),
+    text: 'First frost.',
+    at: Date.now() - 86_400_000,
+  });
+  network.addPost({ author: 'odile_clay', text: 'A glaze is only glass that stayed. '.repeat(40) });
+  network.addPost({ author: 'bea_grows', text: 'On a loop.', video: { type: 'animated_gif' } });
+  network.addPost({ author: 'odile_clay', text: 'I wish she had left this up.', quote: gone });
+  network.addPost({ author: 'odile_clay', repost: original });
+  network.deletePost(gone);
+  await signIn(page);
+  for (const action of ['Like', 'Repost']) await button(card(page, 'First frost'), action).click();
+  await shown(button(page, 'Undo repost'));
+  await shoot('reposted');
+  await scrollTo(page, 'only glass');
+  await shoot('long');
+  await press(page, 'Mentions', 'tab');
+  await shown(card(page, '@wren'));
+  await shoot('mentions');
 });

@@ -53,6 +53,18 @@ test('export and import', async ({ page, network, shoot }, info) => {
 
   const { bytes } = await download(page, 'Export diary');
   await shoot('exported');
+  await button(page, 'Done').click();
+  await chooseZip(page, 'Restore', bytes);
+  await finished('Restore finished');
+  await shoot('restored');
+  await page.goto('/collections');
+  await page.getByTestId('collection').filter({ hasText: 'Liked by' }).click();
+  await expect(page.getByText('Imported from X').first()).toBeVisible();
+  await shoot('imported-posts');
+  await button(page, 'More options').click();
+  await button(page, 'Export').click();
+  await expect(page.getByText('Export “Liked by')).toBeVisible();
+  await shoot('one-collection');
   await openExport(page, bytes, info.outputPath('export'));
   await shoot('book');
   await page.getByRole('searchbox').fill('soup');

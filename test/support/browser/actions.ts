@@ -37,3 +37,17 @@ export async function goOffline(page: Page) {
 }
 
 export const goOnline = (page: Page) => page.context().setOffline(false);
+
+/** Turns the wheel, wherever the mouse is, until this shows. */
+export const wheelTo = (target: Locator, step: number) =>
+  expect(async () => {
+    await target.page().mouse.wheel(0, step);
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [0], timeout: 60_000 });
+
+export async function openFirstPost(page: Page) {
+  await card(page)
+    .first()
+    .click({ position: { x: 150, y: 20 } });
+  await expect(page.getByTestId('opened-post')).toBeVisible();
+}
