@@ -83,7 +83,7 @@ test('a video', async ({ page, network, shoot }) => {
   await shoot('video');
 });
 
-test('search', async ({ page, shoot }) => {
+test('search', async ({ page, network, shoot }) => {
   await signIn(page);
   await page.goto('/search');
   await expect(page.getByText('Find posts')).toBeVisible();
@@ -102,12 +102,18 @@ test('search', async ({ page, shoot }) => {
   await page.keyboard.press('Enter');
   await expect(page.getByText('Open @wren')).toBeVisible();
   await shoot('search-handle');
+  network.addPosts(30, (n) => ({ author: 'odile_clay', text: `Hour ${n}. #anagama` }));
+  await page.goto('/search?query=anagama');
+  await card(page).first().hover();
+  await wheelTo(button(page, 'Show older posts'), 900);
+  await shoot('search-more');
 });
 
 test('a discussion that X gives only part of', async ({ page, network, shoot }) => {
   async function show(name, { id }, text) {
     await page.goto(`/post/${id}`);
     await page.getByTestId('opened-post').hover();
+    await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: 60_000 });
     await wheelTo(page.getByText(text).first(), name === 'earlier' ? -900 : 900);
     await shoot(name);
   }

@@ -1,5 +1,13 @@
 import { chooseAccount, openInsights } from '../support/browser/insights';
-import { button, card, expect, openFirstPost, signIn, test } from '../support/browser/screens';
+import {
+  button,
+  card,
+  expect,
+  openFirstPost,
+  signIn,
+  test,
+  wheelTo,
+} from '../support/browser/screens';
 import { addHabits } from '../support/habits';
 
 const toTop = (locator) => locator.evaluate((element) => element.scrollIntoView());
@@ -51,6 +59,12 @@ test('profiles', async ({ page, network, shoot }) => {
   await shoot('profile');
   await openFirstPost(page);
   await shoot('profile-opened');
+  await page.goto('/insights');
+  await expect(page.getByText('Last 200 posts')).toBeVisible();
+  await page.goto('/profile/wren');
+  await card(page).first().hover();
+  await wheelTo(button(page, 'Older posts on X'), 9000);
+  await shoot('profile-end');
   await page.goto('/profile/finn');
   await openInsights(page);
   await toTop(page.getByText('Posts counted'));

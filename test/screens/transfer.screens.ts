@@ -1,4 +1,4 @@
-import { addNote, button } from '../support/browser/diary';
+import { addNote, button, pushOf } from '../support/browser/diary';
 import { chooseZip, download, openExport } from '../support/browser/files';
 import { expect, signIn, test } from '../support/browser/screens';
 import { archivedLike, archivedTweet, pack, xArchive } from '../support/zips';
@@ -71,4 +71,37 @@ test('export and import', async ({ page, network, shoot }, info) => {
   await page.getByRole('listitem').click();
   await expect(page.locator('article:target')).toBeVisible();
   await shoot('book-page');
+});
+
+test('a book in two parts, with pictures that it hides or lacks', async ({
+  page,
+  network,
+  shoot,
+}, info) => {
+  const tweets = Array.from({ length: 200 }, (_, index) =>
+    archivedTweet(`Firing ${index}`, { at: Date.now() - (200 - index) * DAY }),
+  );
+  await signIn(page);
+  await page.goto('/settings/transfer');
+  await button(page, 'Import an X archive').click();
+  await chooseZip(page, 'Posts only', pack(xArchive({ tweets })));
+  await button(page, 'Done').click();
+  async function keep(post) {
+    const { id } = network.addPost({ author: 'odile_clay', ...post });
+    await page.getByRole('textbox', { name: 'Post link' }).fill(`x.com/i/status/${id}`);
+    await button(page, 'Add to diary').click();
+    await pushOf(page, post.text);
+  }
+  await keep({ text: 'The tide, turning.', video: true });
+  await keep({ text: 'What the wheel did to my thumb.', photos: 1, sensitive: true });
+  network.fail('picture', { status: 404 });
+  await keep({ text: 'The one that cracked.', photos: [{ alt: 'A cracked bowl' }] });
+
+  const { bytes } = await download(page, 'Export diary');
+  await shoot('exported-in-part');
+  await openExport(page, bytes, info.outputPath('export'));
+  await page.getByRole('link', { name: 'Latest entries' }).click();
+  await shoot('book-part');
+  await page.getByText('not in this export').scrollIntoViewIfNeeded();
+  await shoot('book-lacking');
 });
