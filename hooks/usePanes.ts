@@ -14,6 +14,12 @@ export function useOpenBeside<Name extends keyof ScreenParams>(name: Name) {
   return route?.name === name ? (route.params as ScreenParams[Name]) : undefined;
 }
 
+/** Whether this list has taken the tab's place on a tablet, to stand beside what it has opened. */
+export function useInTabsPlace(): boolean {
+  const inTab = useInTab();
+  return !inTab && use(Beside) !== null;
+}
+
 /** Whether the user can see this screen. A list beside an open detail is seen, though not focused. */
 export function useOnScreen(): boolean {
   const { key } = useRoute();

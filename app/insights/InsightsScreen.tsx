@@ -1,10 +1,10 @@
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { AccountPicker } from '@/components/insights/AccountPicker';
 import { AccountRow } from '@/components/insights/AccountRow';
+import { ChartPlace, createChartPlace } from '@/components/insights/chartPlace';
 import { Insights } from '@/components/insights/Insights';
-import { RevealChart } from '@/components/insights/useChartAnchor';
 import { Body } from '@/components/ui/Body';
 import { Card } from '@/components/ui/Card';
 import { IconButton } from '@/components/ui/IconButton';
@@ -21,19 +21,12 @@ export default function InsightsScreen() {
   const go = useGo();
   const [handle, setHandle] = useState(user.handle);
   const [picking, setPicking] = useState(false);
+  const [place] = useState(createChartPlace);
+  const { setScroller, setHead, onScroll } = place;
   const state = useProfile(handle, SAMPLE_SIZE);
   const isMine = handle.toLowerCase() === user.handle.toLowerCase();
   const account =
     state.saved?.profile ?? (isMine ? user : { handle, name: handle, avatarUrl: null });
-
-  const scroller = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const reveal = useCallback((card: View) => {
-    if (content.current)
-      card.measureLayout(content.current, (_x, y) =>
-        scroller.current?.scrollTo({ y, animated: false }),
-      );
-  }, []);
 
   return (
     <Screen
@@ -41,8 +34,8 @@ export default function InsightsScreen() {
       subtitle={t(isMine ? 'insights.yourHabits' : 'insights.theirHabits')}
       actions={<RefreshButton busy={state.loading} onPress={state.refresh} />}
     >
-      <Body key={handle} ref={scroller} className="max-w-5xl p-3">
-        <View ref={content} collapsable={false} className="gap-3">
+      <Body key={handle} ref={setScroller} onScroll={onScroll} className="max-w-5xl p-3">
+        <View ref={setHead} collapsable={false} className="gap-3">
           <Card className="flex-row items-center p-2 pe-4">
             <AccountRow
               account={account}
@@ -57,9 +50,9 @@ export default function InsightsScreen() {
               onPress={() => setPicking(true)}
             />
           </Card>
-          <RevealChart value={reveal}>
+          <ChartPlace value={place}>
             <Insights handle={handle} state={state} />
-          </RevealChart>
+          </ChartPlace>
         </View>
       </Body>
       {picking && (

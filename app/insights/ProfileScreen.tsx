@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { ChartPlace, createChartPlace } from '@/components/insights/chartPlace';
 import { Insights } from '@/components/insights/Insights';
 import { ColumnPost } from '@/components/post/ColumnPost';
 import { LoadFailure } from '@/components/profile/LoadFailure';
@@ -37,6 +38,8 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
   const { session } = useAccount();
   const handle = parseHandle(linked) ?? linked;
   const [tab, setTab] = useState<(typeof TABS)[number]>('posts');
+  const [place] = useState(createChartPlace);
+  const { setScroller, setHead, onScroll } = place;
   const onPosts = tab === 'posts';
   const state = useProfile(handle, onPosts ? PAGE_SIZE : SAMPLE_SIZE);
   const profile = state.saved?.profile;
@@ -61,13 +64,15 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
     >
       {profile ? (
         <List
+          ref={setScroller}
+          onRest={onScroll}
           data={onPosts ? posts : []}
           keyExtractor={listedId}
           refreshing={state.refreshing}
           onRefresh={state.refresh}
           renderItem={({ item }) => <ColumnPost post={item} />}
           ListHeaderComponent={
-            <View className={`gap-3 pb-3 pt-1 ${COLUMN}`}>
+            <View ref={setHead} collapsable={false} className={`gap-3 pb-3 pt-1 ${COLUMN}`}>
               <ProfileCard profile={profile} onOpenLink={openLink} />
               <Segments
                 options={TABS.map((value) => ({
@@ -89,7 +94,9 @@ export default function ProfileScreen({ handle: linked }: { handle: string }) {
                   onNetwork={openOnNetwork}
                 />
               ) : (
-                <Insights handle={handle} state={state} />
+                <ChartPlace value={place}>
+                  <Insights handle={handle} state={state} />
+                </ChartPlace>
               )}
             </View>
           }

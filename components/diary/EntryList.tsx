@@ -25,7 +25,7 @@ export function EntryList({ filter, query = '', header, empty, renderFooter }: P
   const { t } = useTranslation();
   const list = useRef<ListHandle>(null);
   const view = JSON.stringify([filter, query]);
-  useEffect(() => list.current?.scrollToStart(), [view]);
+  useEffect(() => list.current?.scrollTo({ y: 0 }), [view]);
 
   // At the top, new entries show as they come. Further down, they must not move what is being read.
   const [place, setPlace] = useState<{ view: string; postIds: string[] } | null>(null);

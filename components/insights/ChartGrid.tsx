@@ -1,10 +1,11 @@
-import { useDeferredValue, type PropsWithChildren } from 'react';
+import { use, useDeferredValue, useEffect, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useOpenBeside } from '@/hooks/usePanes';
 import { CHART_NAMES, SMALLEST_SAMPLE } from '@/lib/insights/types';
 import type { Post } from '@/lib/post/types';
 import { ChartCard } from './ChartCard';
+import { ChartPlace } from './chartPlace';
 import { StatTiles } from './StatTiles';
-import { useChartAnchor } from './useChartAnchor';
 
 const TWO_COLUMNS_FROM = 620;
 const GAP = 12;
@@ -19,7 +20,12 @@ interface Props extends PropsWithChildren {
 export function ChartGrid({ width, children, ...shown }: Props) {
   const { sample } = shown;
   const wide = width >= TWO_COLUMNS_FROM;
-  const refOf = useChartAnchor(wide);
+  const place = use(ChartPlace);
+  const opened = useOpenBeside('ChartPosts')?.chart;
+  useEffect(() => {
+    if (opened) place?.choose(opened);
+  }, [place, opened]);
+  useEffect(() => void place?.restore(), [place, wide]);
   // Only two charts can be in view at first, so they are drawn ahead of the rest.
   const drawn = useDeferredValue(true, false) ? CHART_NAMES : CHART_NAMES.slice(0, 2);
   const charts =
@@ -34,7 +40,7 @@ export function ChartGrid({ width, children, ...shown }: Props) {
           return (
             <View
               key={chart}
-              ref={refOf(chart)}
+              ref={(view) => place?.setChart(chart, view)}
               collapsable={false}
               className={`p-1.5 ${half ? 'w-1/2' : 'w-full'}`}
             >

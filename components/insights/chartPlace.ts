@@ -1,27 +1,60 @@
-import { createContext, use, useEffect, useRef } from 'react';
-import type { View } from 'react-native';
-import { useOpenBeside } from '@/hooks/usePanes';
+import { createContext } from 'react';
+import { Dimensions, type View } from 'react-native';
+import { REST_MS } from '../ui/List/layout';
 
-/** Scrolls the surrounding screen to one of its charts. */
-export const RevealChart = createContext<((card: View) => void) | null>(null);
+/** The chart being read is the one that lies this far down the window. */
+const READING_LINE = 1 / 3;
+
+interface Scroller {
+  scrollTo(place: { y: number; animated: false }): void;
+}
+
+const measure = (view: View) =>
+  new Promise<{ top: number; bottom: number }>((resolve) =>
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
+  );
 
 /**
- * Opening posts beside the grid folds it into one column, and closing them unfolds it. This keeps
- * the chart that they came from in view through both. It returns the `ref` for each chart.
+ * A rotation, or posts opening beside it, folds or unfolds the grid of charts. This remembers which
+ * chart was being read, so that the screen can scroll back to it.
  */
-export function useChartAnchor(wide: boolean) {
-  const reveal = use(RevealChart);
-  const opened = useOpenBeside('ChartPosts')?.chart;
-  const anchor = useRef<View>(null);
+export function createChartPlace() {
+  const charts = new Map<string, View>();
+  let scroller: Scroller | null = null;
+  let head: View | null = null;
+  let read: string | undefined;
+  let timer: ReturnType<typeof setTimeout> | undefined;
 
-  useEffect(() => {
-    if (anchor.current) reveal?.(anchor.current);
-    if (wide) anchor.current = null;
-  }, [wide, reveal]);
-
-  function hold(card: View | null) {
-    if (card) anchor.current = card;
+  async function note() {
+    const line = Dimensions.get('window').height * READING_LINE;
+    const boxes = await Promise.all(
+      [...charts].map(async ([chart, view]) => ({ chart, ...(await measure(view)) })),
+    );
+    const crossing = boxes.filter(({ top, bottom }) => top <= line && line < bottom);
+    if (!crossing.some(({ chart }) => chart === read)) read = crossing[0]?.chart;
   }
 
-  return (chart: string) => (chart === opened ? hold : undefined);
+  return {
+    setScroller: (mounted: Scroller | null) => void (scroller = mounted),
+    /** Takes the view with which the scrolled content begins. */
+    setHead: (view: View | null) => void (head = view),
+    setChart: (chart: string, view: View | null) =>
+      void (view ? charts.set(chart, view) : charts.delete(chart)),
+    onScroll() {
+      clearTimeout(timer);
+      timer = setTimeout(note, REST_MS);
+    },
+    choose(chart: string) {
+      clearTimeout(timer);
+      read = chart;
+    },
+    async restore() {
+      const view = charts.get(read ?? '');
+      if (!view || !head) return;
+      const [chart, start] = await Promise.all([measure(view), measure(head)]);
+      scroller?.scrollTo({ y: chart.top - start.top, animated: false });
+    },
+  };
 }
+
+export const ChartPlace = createContext<ReturnType<typeof createChartPlace> | null>(null);

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ReturnToWelcome, useOnline } from '@/hooks/useAccount';
 import { useGo } from '@/hooks/useGo';
 import { useInTab, useWide } from '@/hooks/useLayout';
-import { Beside } from '@/hooks/usePanes';
+import { useInTabsPlace } from '@/hooks/usePanes';
 import { Banner } from './Banner';
 import { Glass } from './Glass';
 import { IconButton } from './IconButton';
@@ -48,7 +48,7 @@ export function Screen({ title, named, subtitle, leading, actions, children }: P
   const { t } = useTranslation();
   const go = useGo();
   const inTab = useInTab();
-  const besideDetail = use(Beside) !== null;
+  const inTabsPlace = useInTabsPlace();
   const { top } = useSafeAreaInsets();
   const wide = useWide();
   const heading = useScreenFocus(!inTab);
@@ -84,7 +84,7 @@ export function Screen({ title, named, subtitle, leading, actions, children }: P
           {actions}
         </View>
       </View>
-      {(inTab || besideDetail || !wide) && <ConnectionStrip />}
+      {(inTab || inTabsPlace || !wide) && <ConnectionStrip />}
       <View className="flex-1">{children}</View>
     </View>
   );

@@ -1,5 +1,6 @@
 import { card, expect, goOffline, goOnline, signIn, test } from '../support/browser';
 import { chart, chooseAccount, openInsights } from '../support/browser/insights';
+import { settle } from '../support/browser/settle';
 import { addHabits } from '../support/habits';
 
 const SIX = ['hours', 'weekdays', 'kinds', 'hashtags', 'mentions', 'attachments'];
@@ -176,3 +177,31 @@ test('a tablet shows a grid, which narrows as posts open beside it', async ({ pa
   await expect.poll(async () => (await topOf('weekdays')) - (await topOf('hours'))).toBe(0);
   await expect(button(page, /^#clay:/)).toBeInViewport();
 });
+
+for (const path of ['/insights', '/profile/wren']) {
+  test(`${path} stays at its chart as the grid folds and unfolds`, async ({ page, network }) => {
+    const LARGE = { width: 1366, height: 834 };
+    const expectAtTop = (name) =>
+      expect
+        .poll(async () => Math.abs((await chart(page, name).boundingBox()).y - 80))
+        .toBeLessThan(20);
+    addHabits(network, 'wren', 40);
+    await page.clock.install();
+    await signIn(page);
+    await page.goto(path);
+    await expect(page.getByText('@wren').last()).toBeVisible();
+    await openInsights(page);
+    await expect(chart(page, 'week')).toBeAttached();
+    await chart(page, 'weekdays').evaluate((element) => element.scrollIntoView());
+    for (const size of [LARGE, page.viewportSize(), LARGE]) {
+      await settle(page);
+      await page.clock.runFor(1000);
+      await page.setViewportSize(size);
+      await settle(page);
+      await expectAtTop('weekdays');
+    }
+    await button(page, /^#clay:/).click();
+    await expect(page.getByRole('heading', { name: 'Top hashtags' }).last()).toBeVisible();
+    await expectAtTop('hashtags');
+  });
+}

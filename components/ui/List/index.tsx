@@ -1,6 +1,7 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import { Dimensions } from 'react-native';
+import { useInTabsPlace } from '@/hooks/usePanes';
 import { ESTIMATED_ROW, REST_MS, TOP_GUTTER, useGutters } from './layout';
 import type { ListHandle, ListProps } from './types';
 import { useHandle } from './useHandle';
@@ -25,7 +26,7 @@ function handleOf<Item>(list: LegendListRef, keyOf: (item: Item) => string): Lis
     },
     isScrolled: () => list.getState().scroll > 0,
     scrollToRow: (key, top) => void list.scrollToKey({ key, viewOffset: top, animated: false }),
-    scrollToStart: () => void list.scrollToOffset({ offset: 0, animated: false }),
+    scrollTo: ({ y }) => void list.scrollToOffset({ offset: y, animated: false }),
     scrollToEnd: () => void list.scrollToEnd({ animated: false }),
     hold: (key) => void list.anchorVisibleContent({ key }),
   };
@@ -53,6 +54,13 @@ export function List<Item>({
     );
     return () => subscription.remove();
   }, []);
+  // So does a move between a tablet's two places, of which React knows first.
+  const moved = useInTabsPlace();
+  const wasMoved = useRef(moved);
+  useLayoutEffect(() => {
+    if (moved !== wasMoved.current) list.current?.anchorVisibleContent();
+    wasMoved.current = moved;
+  }, [moved]);
 
   const timer = useRef<ReturnType<typeof setTimeout>>(undefined);
   function awaitRest() {

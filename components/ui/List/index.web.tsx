@@ -41,7 +41,7 @@ export function List<Item>({ ref, ...props }: ListProps<Item>) {
     rowsInView: () => rowsInView(rows),
     isScrolled: () => Boolean(rows.scrollOffset),
     scrollToRow,
-    scrollToStart: () => rows.scrollToOffset(0),
+    scrollTo: ({ y }) => rows.scrollToOffset(y),
     scrollToEnd: () => rows.scrollToEnd(),
     hold: (key) => chooseHeld(rowsInView(rows), key),
   }));

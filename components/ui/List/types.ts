@@ -12,7 +12,7 @@ export interface ListHandle {
   rowsInView(): PlacedRow[];
   isScrolled(): boolean;
   scrollToRow(key: string, top: number): void;
-  scrollToStart(): void;
+  scrollTo(place: { y: number }): void;
   scrollToEnd(): void;
   /** Keeps this row still, in place of the top one, when the rows next change. */
   hold(key: string): void;

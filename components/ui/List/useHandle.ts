@@ -6,6 +6,6 @@ import type { ListHandle } from './types';
 export function useHandle(ref: Ref<ListHandle> | undefined, create: () => ListHandle) {
   const forTab = useRef<{ scrollToTop(): void }>(null);
   useImperativeHandle(ref, create);
-  useImperativeHandle(forTab, () => ({ scrollToTop: () => create().scrollToStart() }));
+  useImperativeHandle(forTab, () => ({ scrollToTop: () => create().scrollTo({ y: 0 }) }));
   useScrollToTop(forTab);
 }
